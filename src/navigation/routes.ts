@@ -1,0 +1,67 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { CalendarDate } from '@/domain/records';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  AcceptInvitation: undefined;
+};
+
+export type TabRoutes = {
+  Home: undefined;
+  Farmers: undefined;
+  Calendar: { date: CalendarDate } | undefined;
+  Bills: undefined;
+  Reports: undefined;
+  More: undefined;
+};
+
+/** A form edits the record whose id it is given, and creates one otherwise. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  FarmerDetail: { farmerId: string };
+  FarmerForm: { farmerId?: string; plotOfFarmerId?: string };
+  CycleForm: { farmerId: string; cycleId?: string };
+  ConsultancyDetail: { consultancyId: string };
+  ConsultancyForm: { consultancyId?: string; farmerId?: string };
+
+  VisitDetail: { visitId: string };
+  VisitForm: { visitId?: string; farmerId?: string; consultancyId?: string; date?: CalendarDate };
+  DueVisits: undefined;
+  Templates: undefined;
+  TemplateForm: { templateId?: string; sourceVisitId?: string };
+
+  BillDetail: { billId: string; editedPaymentId?: string };
+  BillForm: { billId?: string; farmerId?: string; consultancyId?: string; billsFee?: boolean };
+  ReceivePayment: { farmerId: string };
+  Statement: { farmerId: string };
+  CollectDues: undefined;
+
+  Catalog: undefined;
+  ClinicSettings: undefined;
+  Team: undefined;
+  ChangePassword: undefined;
+  Import: { kind: 'farmers' | 'catalog' };
+  Export: undefined;
+  SyncStatus: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = StackScreenProps<AuthRoutes, Name>;
+export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreenProps<RootRoutes>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented typing
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootRoutes {}
+  }
+}
