@@ -1,0 +1,18 @@
+from typing import Any
+
+from rest_framework import serializers
+
+
+class ApiErrorSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField(help_text="A stable identifier. Clients must accept new values.")
+    field = serializers.CharField(allow_null=True, help_text="A dotted path such as lines.0.dose.")
+    message = serializers.CharField(help_text="An English description for developers.")
+
+
+def validate_data(
+    serializer_class: type[serializers.Serializer[Any]], data: object
+) -> dict[str, Any]:
+    """Return the validated form of `data`, or raise ValidationError."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

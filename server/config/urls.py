@@ -1,0 +1,19 @@
+from django.urls import include, path
+
+from common.views import HealthView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("", include("accounts.urls")),
+    path("", include("clinics.urls")),
+    path("", include("catalog.urls")),
+    path("", include("farmers.urls")),
+    path("", include("visits.urls")),
+    path("", include("billing.urls")),
+    path("", include("media.urls")),
+    path("", include("sync.urls")),
+]
+
+handler400 = "common.views.handle_bad_request"
+handler404 = "common.views.handle_not_found"
+handler500 = "common.views.handle_server_error"

@@ -1,0 +1,27 @@
+import asyncio
+import logging
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from django.conf import settings
+
+logger = logging.getLogger(__name__)
+
+
+def get_group_name(clinic_id: UUID) -> str:
+    return f"clinic.{clinic_id}"
+
+
+def notify_changes(clinic_id: UUID) -> None:
+    """Tell the clinic's sockets to pull. Never raises: a phone that misses it pulls later."""
+    try:
+        async_to_sync(_send_to_group)(clinic_id, "clinic.changed")
+    except Exception as error:
+        logger.warning("Notification for clinic %s failed: %s", clinic_id, type(error).__name__)
+
+
+async def _send_to_group(clinic_id: UUID, event_type: str) -> None:
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
+        await channel_layer.group_send(get_group_name(clinic_id), {"type": event_type})
