@@ -1,8 +1,11 @@
 """Device sessions and the tokens that name them."""
 
 from dataclasses import dataclass
+from functools import partial
 
 from django.contrib.auth import authenticate
+from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import status
 from rest_framework_simplejwt.exceptions import TokenError
@@ -11,6 +14,7 @@ from rest_framework_simplejwt.tokens import RefreshToken, Token
 from accounts.models import DeviceSession, Member
 from common.error_codes import ErrorCode
 from common.errors import ApiError
+from live.notifications import notify_sessions_ended
 
 SESSION_ID_CLAIM = "sid"
 
@@ -22,6 +26,10 @@ class SessionTokens:
     member: Member
 
 
+def filter_valid_sessions() -> QuerySet[DeviceSession]:
+    return DeviceSession.objects.filter(member__active=True)
+
+
 def find_session(token_class: type[Token], encoded_token: str) -> DeviceSession | None:
     """Return the token's session, or None if the token, the session or the member is not valid."""
     try:
@@ -29,7 +37,7 @@ def find_session(token_class: type[Token], encoded_token: str) -> DeviceSession 
         token = token_class(encoded_token)  # type: ignore[arg-type]
     except TokenError:
         return None
-    sessions = DeviceSession.objects.select_related("member").filter(member__active=True)
+    sessions = filter_valid_sessions().select_related("member")
     return sessions.filter(id=token.get(SESSION_ID_CLAIM)).first()
 
 
@@ -64,6 +72,13 @@ def refresh_session(refresh_token: str) -> SessionTokens:
 def log_out(refresh_token: str) -> None:
     if session := find_session(RefreshToken, refresh_token):
         session.delete()
+        transaction.on_commit(partial(notify_sessions_ended, session.member.clinic_id))
+
+
+def end_sessions(member: Member, *, kept_session: DeviceSession | None = None) -> None:
+    """Revoke the member's tokens and close their sockets, except those of `kept_session`."""
+    member.sessions.exclude(id=kept_session.id if kept_session else None).delete()
+    transaction.on_commit(partial(notify_sessions_ended, member.clinic_id))
 
 
 def _create_tokens(session: DeviceSession) -> SessionTokens:

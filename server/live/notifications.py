@@ -14,9 +14,19 @@ def get_group_name(clinic_id: UUID) -> str:
 
 
 def notify_changes(clinic_id: UUID) -> None:
-    """Tell the clinic's sockets to pull. Never raises: a phone that misses it pulls later."""
+    """Tell the clinic's sockets to pull. A phone that misses it pulls later."""
+    _broadcast_event(clinic_id, "clinic.changed")
+
+
+def notify_sessions_ended(clinic_id: UUID) -> None:
+    """Make the clinic's sockets check their sessions now, ahead of their periodic check."""
+    _broadcast_event(clinic_id, "sessions.ended")
+
+
+def _broadcast_event(clinic_id: UUID, event_type: str) -> None:
+    """Never raises, because the write that it reports has already committed."""
     try:
-        async_to_sync(_send_to_group)(clinic_id, "clinic.changed")
+        async_to_sync(_send_to_group)(clinic_id, event_type)
     except Exception as error:
         logger.warning("Notification for clinic %s failed: %s", clinic_id, type(error).__name__)
 

@@ -10,11 +10,15 @@ from accounts.serializers import (
     TokenPairSerializer,
 )
 from accounts.sessions import log_in, log_out, refresh_session
+from accounts.throttles import ClientAddressThrottle, EmailThrottle
 from common.serializers import validate_data
 from common.views import PublicView
 
 
 class LoginView(PublicView):
+    throttle_classes = (ClientAddressThrottle, EmailThrottle)
+    throttle_scope = "login"
+
     @extend_schema(operation_id="login", request=LoginSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         """Start a device session. Wrong credentials give 401 `invalid_credentials`."""

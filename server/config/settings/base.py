@@ -25,6 +25,7 @@ INSTALLED_APPS = [
     "billing",
     "media",
     "sync",
+    "operations",
 ]
 
 MIDDLEWARE = [
@@ -115,6 +116,10 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE = {
     "sweep-outbox": {"task": "outbox.tasks.sweep_outbox", "schedule": timedelta(seconds=30)},
+    "delete-expired-credentials": {
+        "task": "accounts.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
 }
 
 if REDIS_URL:
