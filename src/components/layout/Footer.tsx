@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** A fixed row of actions above the home bar. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="border-t border-outline bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View className="flex-row gap-2.5 px-gutter py-3">{children}</View>
+    </View>
+  );
+}
