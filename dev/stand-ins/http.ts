@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosResponse, type AxiosStatic } from 'axios';
+import { AxiosError, type AxiosInstance, type AxiosResponse, type AxiosStatic } from 'axios';
 import type { InternalAxiosRequestConfig as RequestConfig } from 'axios';
 
 import { createNetworkError } from './faults';
@@ -7,6 +7,11 @@ import { createNetworkError } from './faults';
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const nodeAxios = require('axios/dist/node/axios.cjs') as AxiosStatic;
 const nodeAdapter = nodeAxios.getAdapter('http');
+
+/** Returns a client for set-up and assertions, which no device fault affects. */
+export function createNodeClient(baseURL: string): AxiosInstance {
+  return nodeAxios.create({ baseURL, adapter: nodeAdapter, proxy: false });
+}
 
 /** Returns the request with a form replaced by its multipart bytes, so that it can be resent. */
 export async function encodeRequest(config: RequestConfig): Promise<RequestConfig> {

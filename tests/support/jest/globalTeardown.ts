@@ -1,1 +1,3 @@
-export default function tearDownTestRun(): void {}
+export default async function tearDownTestRun(): Promise<void> {
+  await globalThis.toolServer?.stop();
+}
