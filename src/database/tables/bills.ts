@@ -1,0 +1,44 @@
+import { isNotNull } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Bill, BillLine, BillStatus, DiscountType } from '@/domain/records';
+
+import { recordColumns } from '../columns';
+import type { EntityDefinition } from '../entityDefinition';
+
+export const bills = sqliteTable(
+  'bills',
+  {
+    ...recordColumns,
+    clinicId: text().notNull(),
+    createdBy: text().notNull(),
+    number: text().notNull(),
+    draftNumber: text().notNull(),
+    farmerId: text().notNull(),
+    consultancyId: text(),
+    issueDate: text().notNull(),
+    dueDate: text().notNull(),
+    discountType: text().$type<DiscountType>().notNull(),
+    discountValue: text().notNull(),
+    subtotal: integer().notNull(),
+    total: integer().notNull(),
+    paidAmount: integer().notNull(),
+    status: text().$type<BillStatus>().notNull(),
+    lines: text({ mode: 'json' }).$type<BillLine[]>().notNull(),
+  },
+  (table) => [
+    index('billsByFarmer').on(table.farmerId, table.issueDate),
+    index('billsByIssueDate').on(table.issueDate, table.number),
+    // Covers the filter counts and the overdue and outstanding sums.
+    index('billsByStatus').on(table.status, table.dueDate, table.total, table.paidAmount),
+    index('billsByConsultancy').on(table.consultancyId).where(isNotNull(table.consultancyId)),
+  ],
+);
+
+export const billEntity: EntityDefinition<Bill> = {
+  table: bills,
+  owner: { entity: 'farmer', field: 'farmerId' },
+  getReferencedIds: (bill) => [bill.consultancyId],
+  serverFields: ['clinicId', 'createdBy', 'number', 'paidAmount', 'status'],
+  amountFields: ['subtotal', 'total', 'paidAmount', 'lines.rate', 'lines.amount'],
+};

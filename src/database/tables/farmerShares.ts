@@ -1,0 +1,21 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { FarmerShare } from '@/domain/records';
+
+import { recordColumns } from '../columns';
+import type { EntityDefinition } from '../entityDefinition';
+
+export const farmerShares = sqliteTable(
+  'farmerShares',
+  {
+    ...recordColumns,
+    farmerId: text().notNull(),
+    memberId: text().notNull(),
+  },
+  (table) => [index('farmerSharesByFarmer').on(table.farmerId, table.memberId)],
+);
+
+export const farmerShareEntity: EntityDefinition<FarmerShare> = {
+  table: farmerShares,
+  owner: { entity: 'farmer', field: 'farmerId' },
+};
