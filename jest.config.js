@@ -66,7 +66,6 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/jest/globalTeardown.ts',
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedConfig,

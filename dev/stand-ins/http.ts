@@ -8,11 +8,6 @@ import { createNetworkError } from './faults';
 const nodeAxios = require('axios/dist/node/axios.cjs') as AxiosStatic;
 const nodeAdapter = nodeAxios.getAdapter('http');
 
-/** Returns a client for set-up and assertions, which no device fault affects. */
-export function createNodeClient(baseURL: string): AxiosInstance {
-  return nodeAxios.create({ baseURL, adapter: nodeAdapter, proxy: false });
-}
-
 /** Returns the request with a form replaced by its multipart bytes, so that it can be resent. */
 export async function encodeRequest(config: RequestConfig): Promise<RequestConfig> {
   const headers = config.headers.concat();
@@ -25,7 +20,12 @@ export async function encodeRequest(config: RequestConfig): Promise<RequestConfi
 /** Resolves for every status. Errors and binary bodies have the form that the phone gives them. */
 export async function sendRequest(config: RequestConfig): Promise<AxiosResponse> {
   try {
-    const response = await nodeAdapter({ ...config, proxy: false, validateStatus: null });
+    // `request` is circular, and crashes a Jest worker that reports an error holding it.
+    const { request, ...response } = await nodeAdapter({
+      ...config,
+      proxy: false,
+      validateStatus: null,
+    });
     const isBinary = config.responseType === 'arraybuffer';
     return isBinary ? { ...response, data: new Uint8Array(response.data).buffer } : response;
   } catch (error) {
@@ -40,5 +40,14 @@ export function settleResponse(response: AxiosResponse): AxiosResponse {
   const { status, config } = response;
   if (config.validateStatus?.(status) ?? true) return response;
   const code = status >= 500 ? AxiosError.ERR_BAD_RESPONSE : AxiosError.ERR_BAD_REQUEST;
-  throw new AxiosError(`Request failed with status code ${status}`, code, config, {}, response);
+  const message = `${config.url} failed with status code ${status}`;
+  throw new AxiosError(message, code, config, {}, response);
+}
+
+/** Returns a client for set-up and assertions, which no device fault affects. */
+export function createNodeClient(baseURL: string): AxiosInstance {
+  return nodeAxios.create({
+    baseURL,
+    adapter: async (config) => settleResponse(await sendRequest(await encodeRequest(config))),
+  });
 }
