@@ -1,0 +1,202 @@
+import { createTint, getLegibleColor } from '@/domain/colors';
+import { colors } from '@/theme/tokens';
+
+import { html, type Html } from './html';
+
+/** iOS prints no backgrounds, so all text is dark and every tinted box also has a border. */
+export function renderStyles(brandColor: string): Html {
+  return html`<style>
+    :root {
+      --brand: ${brandColor};
+      --brand-text: ${getLegibleColor(brandColor)};
+      --brand-tint: ${createTint(brandColor)};
+      --text: ${colors.foreground};
+      --secondary: ${colors.secondary};
+      --outline: ${colors.outline};
+      --danger: ${colors.danger};
+      --danger-tint: ${colors['danger-tint']};
+      --warning: ${colors.warning};
+      --warning-tint: ${colors['warning-tint']};
+    }
+    @page {
+      size: A4;
+      margin: 12mm;
+    }
+    * {
+      box-sizing: border-box;
+      margin: 0;
+    }
+    body {
+      color: var(--text);
+      font:
+        16px/1.45 Mukta,
+        'Noto Sans',
+        Roboto,
+        -apple-system,
+        'Noto Sans Devanagari',
+        'Kohinoor Devanagari',
+        sans-serif;
+      overflow-wrap: anywhere;
+      -webkit-print-color-adjust: exact;
+      print-color-adjust: exact;
+    }
+    h1 {
+      color: var(--brand-text);
+      font-size: 25px;
+      line-height: 1.35;
+    }
+    h2 {
+      break-after: avoid;
+      font-size: 17px;
+      margin: 20px 0 6px;
+    }
+    small {
+      color: var(--secondary);
+      display: block;
+      font-size: 14px;
+      font-weight: 400;
+    }
+    header {
+      border-bottom: 4px solid var(--brand);
+      margin-bottom: 18px;
+      padding-bottom: 16px;
+    }
+    footer {
+      border-top: 1px solid var(--outline);
+      margin-top: 32px;
+      padding-top: 10px;
+    }
+    table {
+      border-collapse: collapse;
+      table-layout: fixed;
+      width: 100%;
+    }
+    th,
+    td {
+      border-bottom: 1px solid var(--outline);
+      padding: 8px 10px;
+      text-align: left;
+      vertical-align: top;
+    }
+    th {
+      background: var(--brand-tint);
+      color: var(--brand-text);
+      font-size: 15px;
+    }
+    tr,
+    .row,
+    .unbroken {
+      break-inside: avoid;
+      page-break-inside: avoid;
+    }
+    .row {
+      align-items: center;
+      display: flex;
+      gap: 16px;
+      justify-content: space-between;
+    }
+    .row.top {
+      align-items: flex-start;
+    }
+    .grow {
+      flex: 1;
+    }
+    .aside {
+      flex: none;
+      max-width: 42%;
+    }
+    .end {
+      text-align: right;
+    }
+    .section {
+      margin-top: 20px;
+    }
+    .multiline {
+      white-space: pre-line;
+    }
+    .title {
+      font-size: 20px;
+      font-weight: 700;
+    }
+    .caption {
+      margin-top: 6px;
+    }
+    .logo {
+      flex: none;
+      height: 68px;
+      max-width: 150px;
+      object-fit: contain;
+    }
+    .brand {
+      background: var(--brand-tint);
+      color: var(--brand-text);
+    }
+    .warning {
+      background: var(--warning-tint);
+      color: var(--warning);
+    }
+    .danger {
+      background: var(--danger-tint);
+      color: var(--danger);
+    }
+    .tag {
+      border: 1px solid;
+      border-radius: 14px;
+      display: inline-block;
+      font-size: 14px;
+      font-weight: 700;
+      margin-top: 4px;
+      padding: 1px 12px;
+    }
+    .notice {
+      border: 1px solid;
+      border-radius: 8px;
+      font-size: 14px;
+      font-weight: 700;
+      margin-top: 14px;
+      padding: 6px 12px;
+    }
+    td .notice {
+      margin-top: 4px;
+      padding: 3px 8px;
+    }
+    .badge {
+      border: 1px solid var(--outline);
+      border-radius: 14px;
+      padding: 8px 18px;
+      text-align: center;
+    }
+    .badge small {
+      color: inherit;
+    }
+    .totals {
+      margin-left: auto;
+      width: 52%;
+    }
+    .totals .row {
+      padding: 4px 0;
+    }
+    .totals .highlight {
+      border: 2px solid;
+      border-radius: 14px;
+      margin-top: 10px;
+      padding: 10px 16px;
+    }
+    .amount {
+      flex: none;
+    }
+    .upi {
+      border: 1px solid var(--outline);
+      border-radius: 16px;
+      padding: 4px 4px 12px;
+      text-align: center;
+      width: 220px;
+    }
+    .upi img {
+      display: block;
+      height: 200px;
+      margin: 0 auto;
+      width: 200px;
+    }
+  </style>`;
+}

@@ -1,0 +1,31 @@
+/** Keeps text legible with any brand colour that a clinic chooses. */
+import { darken, getContrast, mix, toHex } from 'color2k';
+
+/** WCAG 2 level AA for body text. */
+const MIN_CONTRAST_RATIO = 4.5;
+const DARKENING_STEP = 0.02;
+const TINT_WHITE_WEIGHT = 0.9;
+
+export function isHexColor(text: string): boolean {
+  return /^#[0-9A-Fa-f]{6}$/.test(text);
+}
+
+/** Returns white or black, whichever contrasts more. One of them always reaches 4.5. */
+export function getTextColorOn(backgroundColor: string): string {
+  const isDark = getContrast('white', backgroundColor) >= getContrast('black', backgroundColor);
+  return isDark ? 'white' : 'black';
+}
+
+export function createTint(color: string): string {
+  return toHex(mix(color, 'white', TINT_WHITE_WEIGHT));
+}
+
+/** Darkens `color` until it is legible as text on its own tint, and therefore on white. */
+export function getLegibleColor(color: string): string {
+  const tint = createTint(color);
+  let textColor = color;
+  while (getContrast(textColor, tint) < MIN_CONTRAST_RATIO) {
+    textColor = toHex(darken(textColor, DARKENING_STEP));
+  }
+  return textColor;
+}
