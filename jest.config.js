@@ -26,8 +26,7 @@ const sharedConfig = {
   ],
 };
 
-// babel.config.js is not used: NativeWind yields no styles under Jest, and SQL that Babel inlines
-// would stay in Jest's cache after a migration changes.
+// babel.config.js is not used: its NativeWind preset is slow and yields no styles under Jest.
 function createTransform(platform) {
   return {
     '\\.[jt]sx?$': [
@@ -38,8 +37,7 @@ function createTransform(platform) {
         caller: { name: 'metro', bundler: 'jest', platform },
       },
     ],
-    '\\.(sql|css)$': '<rootDir>/tests/support/jest/textTransformer.js',
-    '\\.(png|jpg|ttf)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    '\\.(css|jpg|png|ttf)$': 'jest-expo/src/preset/assetFileTransformer.js',
   };
 }
 
