@@ -17,6 +17,7 @@ import schedules from './schedules.json';
 import seasons from './seasons.json';
 import spreadsheets from './spreadsheets.json';
 import sync from './sync.json';
+import tabs from './tabs.json';
 import team from './team.json';
 import validation from './validation.json';
 import visits from './visits.json';
@@ -41,6 +42,7 @@ export const hi = {
   seasons,
   spreadsheets,
   sync,
+  tabs,
   team,
   validation,
   visits,

@@ -1,0 +1,35 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoreScreen } from '@/features/more/MoreScreen';
+
+import type { TabRoutes } from './routes';
+import { createTabIcon, TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS = {
+  Home: createTabIcon('home', 'home-outline'),
+  Farmers: createTabIcon('account-group', 'account-group-outline'),
+  Calendar: createTabIcon('calendar-month', 'calendar-month-outline'),
+  Bills: createTabIcon('file-document', 'file-document-outline'),
+  Reports: createTabIcon('chart-box', 'chart-box-outline'),
+  More: createTabIcon('dots-horizontal-circle', 'dots-horizontal-circle-outline'),
+};
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tabs.${route.name}`),
+        tabBarIcon: TAB_ICONS[route.name],
+      })}
+    >
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

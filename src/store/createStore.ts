@@ -1,0 +1,46 @@
+import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+
+import type { MemberContext } from '@/database/types';
+import type { SyncState } from '@/sync/syncState';
+
+import { localApi } from './localApi';
+import { syncSlice } from './syncSlice';
+
+export interface RootState {
+  sync: SyncState;
+}
+
+export interface MemberStore {
+  store: EnhancedStore<RootState>;
+  setSyncState(state: SyncState): void;
+  /** Waits for the running queries, then empties the cache. */
+  dispose(): Promise<void>;
+}
+
+/** Each sign-in gets its own store, so no cached record outlives its member's session. */
+export function createMemberStore(context: MemberContext): MemberStore {
+  const store = configureStore({
+    reducer: { sync: syncSlice.reducer, [localApi.reducerPath]: localApi.reducer },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // These development checks walk every cached row on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(localApi.middleware),
+  });
+
+  const unsubscribe = context.database.subscribe((tableNames) => {
+    store.dispatch(localApi.util.invalidateTags(tableNames.map((id) => ({ type: 'table', id }))));
+  });
+
+  return {
+    store,
+    setSyncState: (state) => void store.dispatch(syncSlice.actions.setSyncState(state)),
+    async dispose() {
+      unsubscribe();
+      await Promise.all(store.dispatch(localApi.util.getRunningQueriesThunk()));
+      store.dispatch(localApi.util.resetApiState());
+    },
+  };
+}
