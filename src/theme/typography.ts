@@ -8,11 +8,11 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
-/** Each lineHeight is at least 1.4 times its fontSize, so that Devanagari vowel signs fit. */
+/** Each lineHeight is 1.5 times its fontSize, so that Devanagari vowel signs fit. */
 export const textVariants = {
-  display: { fontSize: 34, lineHeight: 48, fontFamily: fontFamilies.bold },
-  title: { fontSize: 26, lineHeight: 38, fontFamily: fontFamilies.bold },
-  heading: { fontSize: 22, lineHeight: 32, fontFamily: fontFamilies.bold },
+  display: { fontSize: 34, lineHeight: 51, fontFamily: fontFamilies.bold },
+  title: { fontSize: 26, lineHeight: 39, fontFamily: fontFamilies.bold },
+  heading: { fontSize: 22, lineHeight: 33, fontFamily: fontFamilies.bold },
   section: { fontSize: 18, lineHeight: 27, fontFamily: fontFamilies.bold },
   strong: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.semibold },
   body: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.regular },

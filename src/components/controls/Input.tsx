@@ -19,8 +19,14 @@ export function Input({ variant = 'body', ...inputProps }: InputProps): ReactEle
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-      className={`min-w-0 flex-1 px-0 outline-none ${inputProps.multiline ? 'min-h-24 py-3' : 'min-h-touch py-0'}`}
-      style={{ fontFamily, fontSize, color: colors.foreground }}
+      className={`min-w-0 flex-1 px-0 ${inputProps.multiline ? 'min-h-24 py-3' : 'min-h-touch py-0'}`}
+      style={{
+        fontFamily,
+        fontSize,
+        color: colors.foreground,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+      }}
       {...inputProps}
     />
   );

@@ -1,7 +1,5 @@
-import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
-
-import { colors } from '@/theme/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -15,49 +13,70 @@ interface ToggleRowProps {
   isDisabled?: boolean;
 }
 
-function ToggleLabel({ label, description }: ToggleRowProps): ReactElement {
+/** The whole row is the touch target. */
+function ToggleRow({
+  role,
+  label,
+  description,
+  value,
+  onChange,
+  isDisabled,
+  leading,
+  trailing,
+}: ToggleRowProps & {
+  role: 'switch' | 'checkbox';
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}): ReactElement {
   return (
-    <View className="flex-1">
-      <Text weight="medium">{label}</Text>
-      {description ? <Text variant="secondary">{description}</Text> : null}
-    </View>
+    <Touchable
+      role={role}
+      aria-checked={value}
+      accessibilityLabel={label}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      className="min-h-touch flex-row items-center gap-3 py-1.5"
+    >
+      {leading}
+      <View className="flex-1">
+        <Text weight="medium">{label}</Text>
+        {description ? <Text variant="secondary">{description}</Text> : null}
+      </View>
+      {trailing}
+    </Touchable>
   );
 }
 
 export function SwitchRow(props: ToggleRowProps): ReactElement {
+  const trackClassName = props.value
+    ? 'items-end border-primary bg-primary'
+    : 'items-start border-secondary bg-field';
   return (
-    <View className="min-h-touch flex-row items-center gap-3 py-1.5">
-      <ToggleLabel {...props} />
-      <Switch
-        accessibilityLabel={props.label}
-        value={props.value}
-        disabled={props.isDisabled}
-        onValueChange={(value) => void props.onChange(value)}
-        hitSlop={12}
-        thumbColor={colors.surface}
-        trackColor={{ false: colors.secondary, true: colors['primary-light'] }}
-      />
-    </View>
+    <ToggleRow
+      {...props}
+      role="switch"
+      trailing={
+        <View className={`w-12 rounded-full border p-[3px] ${trackClassName}`}>
+          <View className={`h-5 w-5 rounded-full ${props.value ? 'bg-surface' : 'bg-secondary'}`} />
+        </View>
+      }
+    />
   );
 }
 
 export function CheckboxRow(props: ToggleRowProps): ReactElement {
   return (
-    <Touchable
+    <ToggleRow
+      {...props}
       role="checkbox"
-      aria-checked={props.value}
-      accessibilityLabel={props.label}
-      accessibilityHint={props.description}
-      disabled={props.isDisabled}
-      onPress={() => props.onChange(!props.value)}
-      className="min-h-touch flex-row items-center gap-3 py-1.5"
-    >
-      <Icon
-        name={props.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={26}
-        color={props.value ? 'primary' : 'secondary'}
-      />
-      <ToggleLabel {...props} />
-    </Touchable>
+      leading={
+        <Icon
+          name={props.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={26}
+          color={props.value ? 'primary' : 'secondary'}
+        />
+      }
+    />
   );
 }

@@ -15,13 +15,16 @@ import { View, type ScrollView, type TextInput } from 'react-native';
 /** Leaves a revealed input's label visible above it. */
 const REVEAL_MARGIN = 40;
 
-type InputRef = RefObject<TextInput | null>;
+interface GroupInput {
+  id: string;
+  input: TextInput | null;
+}
 
 interface FieldGroupValue {
   /** The group's text inputs, in mounting order. */
-  inputRefs: InputRef[];
+  inputs: GroupInput[];
   /** Returns a function that removes the input. */
-  addInput: (inputRef: InputRef) => () => void;
+  addInput: (entry: GroupInput) => () => void;
   revealView: (view: View | TextInput) => void;
 }
 
@@ -42,11 +45,11 @@ interface FieldGroupProps {
 /** Gives the fields inside it their "next" order and scrolls to the first invalid one. */
 export function FieldGroup({ scrollRef, className, children, ref }: FieldGroupProps): ReactElement {
   const contentRef = useRef<View>(null);
-  const [inputRefs, setInputRefs] = useState<InputRef[]>([]);
+  const [inputs, setInputs] = useState<GroupInput[]>([]);
 
-  const addInput = useCallback((inputRef: InputRef) => {
-    setInputRefs((current) => [...current, inputRef]);
-    return () => setInputRefs((current) => current.filter((other) => other !== inputRef));
+  const addInput = useCallback((entry: GroupInput) => {
+    setInputs((current) => [...current, entry]);
+    return () => setInputs((current) => current.filter((other) => other !== entry));
   }, []);
 
   const revealView = useCallback(
@@ -61,15 +64,12 @@ export function FieldGroup({ scrollRef, className, children, ref }: FieldGroupPr
 
   useImperativeHandle(ref, () => ({
     revealFocusedInput() {
-      const input = inputRefs.find(({ current }) => current?.isFocused())?.current;
+      const input = inputs.find((entry) => entry.input?.isFocused())?.input;
       if (input) revealView(input);
     },
   }));
 
-  const value = useMemo(
-    () => ({ inputRefs, addInput, revealView }),
-    [inputRefs, addInput, revealView],
-  );
+  const value = useMemo(() => ({ inputs, addInput, revealView }), [inputs, addInput, revealView]);
   return (
     <FieldGroupContext value={value}>
       <View ref={contentRef} collapsable={false} className={className}>

@@ -1,4 +1,12 @@
-import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput, type TextInputProps } from 'react-native';
@@ -54,16 +62,21 @@ export function TextField<Values extends FieldValues, Output>(
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
-  const { addInput, inputRefs = [] } = useContext(FieldGroupContext) ?? {};
-  useEffect(() => (isDisabled ? undefined : addInput?.(inputRef)), [addInput, isDisabled]);
-  const nextInputRef = onSubmit ? undefined : inputRefs[inputRefs.indexOf(inputRef) + 1];
+  const id = useId();
+  const { addInput, inputs = [] } = useContext(FieldGroupContext) ?? {};
+  useEffect(
+    () => (isDisabled ? undefined : addInput?.({ id, input: inputRef.current })),
+    [addInput, id, isDisabled],
+  );
+  const nextIndex = inputs.findIndex((entry) => entry.id === id) + 1;
+  const nextInput = onSubmit ? undefined : inputs[nextIndex]?.input;
 
   const isPassword = kind === 'password' || kind === 'new-password';
   const variant = isLarge ? 'title' : 'body';
   const returnKeyProps: TextInputProps = {
-    returnKeyType: nextInputRef ? 'next' : 'done',
-    submitBehavior: nextInputRef ? 'submit' : 'blurAndSubmit',
-    onSubmitEditing: () => (nextInputRef ? nextInputRef.current?.focus() : void onSubmit?.()),
+    returnKeyType: nextInput ? 'next' : 'done',
+    submitBehavior: nextInput ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: () => (nextInput ? nextInput.focus() : void onSubmit?.()),
   };
 
   return (

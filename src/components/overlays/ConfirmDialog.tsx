@@ -25,6 +25,7 @@ export function ConfirmDialog({
     <Overlay onDismiss={() => onAnswer(false)}>
       <View
         role="alertdialog"
+        aria-modal
         aria-label={title}
         className="m-auto max-h-[80%] w-[88%] max-w-sm gap-5 rounded-sheet bg-surface p-gutter"
       >

@@ -58,6 +58,7 @@ export function SheetPanel({
       >
         <Animated.View
           role="dialog"
+          aria-modal
           aria-label={title}
           style={[
             styles.panel,

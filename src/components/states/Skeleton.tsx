@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import ContentLoader, { Circle, Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { colors, radii } from '@/theme/tokens';
 
 const HEIGHT = 420;
+/** Most local queries finish sooner, and would otherwise flash the skeleton. */
+const APPEARANCE_DELAY_MS = 150;
 
 function renderRow(y: number, width: number): ReactElement {
   return (
@@ -38,6 +40,12 @@ export type SkeletonShape = keyof typeof SHAPES;
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View
       accessible
@@ -47,7 +55,7 @@ export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
       style={{ height: HEIGHT }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {width > 0 && (
+      {isVisible && width > 0 && (
         <ContentLoader
           width={width}
           height={HEIGHT}

@@ -1,0 +1,48 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import { i18n } from '@/i18n';
+
+import { CodeField } from './CodeField';
+import { FieldFrame } from './FieldFrame';
+import { FieldGroup } from './FieldGroup';
+import { formatFieldMessage } from './fieldMessage';
+import { TextField } from './TextField';
+
+function ExampleForm() {
+  const { control } = useForm({ defaultValues: { name: '', village: '', code: '' } });
+  return (
+    <FieldGroup>
+      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="village" label="Village" />
+      <CodeField control={control} name="code" label="Code" length={6} />
+    </FieldGroup>
+  );
+}
+
+test('the return key is "next" on each text field but the last', () => {
+  render(<ExampleForm />);
+
+  expect(screen.getByLabelText('Name')).toHaveProp('returnKeyType', 'next');
+  expect(screen.getByLabelText('Village')).toHaveProp('returnKeyType', 'done');
+});
+
+test('a code field keeps only the digits of pasted text', () => {
+  render(<ExampleForm />);
+
+  fireEvent.changeText(screen.getByLabelText('Code'), ' 123 456\n');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('123456');
+});
+
+test('an error is translated with its parameters', () => {
+  render(<FieldFrame errorMessage={formatFieldMessage('common.clearField', { label: 'A|B' })} />);
+
+  expect(screen.getByText('Clear A|B')).toBeOnTheScreen();
+});
+
+test('an error that is not a translation key shows the general message', () => {
+  render(<FieldFrame errorMessage="Invalid input: expected string" />);
+
+  expect(screen.getByText(i18n.t('common.invalidValue'))).toBeOnTheScreen();
+});

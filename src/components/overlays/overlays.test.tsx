@@ -1,0 +1,133 @@
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { Button } from '../controls/Button';
+import { BottomSheet } from './BottomSheet';
+import { useConfirm } from './confirmContext';
+import { PickerSheet } from './PickerSheet';
+import { UiProvider } from './UiProvider';
+
+const FARMERS = [
+  { value: '1', label: 'Ramesh Patil', description: 'Sangola' },
+  { value: '2', label: 'Sunita More', description: 'Atpadi' },
+];
+
+function PaymentSheet({ isDirty = false }) {
+  const [isOpen, setIsOpen] = useState(true);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [farmerName, setFarmerName] = useState('Choose farmer');
+  return (
+    <BottomSheet title="Payment" isOpen={isOpen} isDirty={isDirty} onClose={() => setIsOpen(false)}>
+      <Button label={farmerName} onPress={() => setIsPickerOpen(true)} />
+      <PickerSheet
+        title="Farmer"
+        isOpen={isPickerOpen}
+        options={FARMERS}
+        onSelect={(option) => setFarmerName(option.label)}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </BottomSheet>
+  );
+}
+
+const pressButton = (name: string | RegExp) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const queryHeading = (name: string) => screen.queryByRole('heading', { name });
+
+let backListeners: Parameters<typeof BackHandler.addEventListener>[1][];
+const pressAndroidBack = () => act(() => void backListeners.at(-1)?.({} as never));
+
+beforeEach(() => {
+  backListeners = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    backListeners.push(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+  });
+});
+
+describe('useConfirm', () => {
+  function requestConfirmation() {
+    const { result } = renderHook(useConfirm, { wrapper: UiProvider });
+    const onAnswer = jest.fn();
+    act(() => void result.current({ title: 'Delete?', confirmLabel: 'Delete' }).then(onAnswer));
+    return onAnswer;
+  }
+
+  test.each([
+    ['Delete', true],
+    ['Cancel', false],
+  ])('resolves a press on %s to %s', async (label, expected) => {
+    const onAnswer = requestConfirmation();
+
+    await pressButton(label);
+
+    expect(onAnswer).toHaveBeenCalledWith(expected);
+  });
+
+  test("resolves Android's back button to false", async () => {
+    const onAnswer = requestConfirmation();
+
+    await act(async () => pressAndroidBack());
+
+    expect(onAnswer).toHaveBeenCalledWith(false);
+  });
+});
+
+describe('BottomSheet', () => {
+  test('closes on a press on the backdrop', () => {
+    render(<PaymentSheet />, { wrapper: UiProvider });
+
+    fireEvent.press(screen.getByTestId('overlay-backdrop'));
+
+    expect(queryHeading('Payment')).toBeNull();
+  });
+
+  test("Android's back button closes only the top sheet", async () => {
+    render(<PaymentSheet />, { wrapper: UiProvider });
+    await pressButton('Choose farmer');
+
+    pressAndroidBack();
+
+    expect(queryHeading('Farmer')).toBeNull();
+    expect(queryHeading('Payment')).toBeOnTheScreen();
+  });
+
+  test('stays open with unsaved input when the user keeps editing', async () => {
+    render(<PaymentSheet isDirty />, { wrapper: UiProvider });
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(queryHeading('Payment')).toBeOnTheScreen();
+  });
+
+  test('closes with unsaved input when the user discards it', async () => {
+    render(<PaymentSheet isDirty />, { wrapper: UiProvider });
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(queryHeading('Payment')).toBeNull();
+  });
+});
+
+describe('PickerSheet', () => {
+  beforeEach(async () => {
+    render(<PaymentSheet />, { wrapper: UiProvider });
+    await pressButton('Choose farmer');
+  });
+
+  test('searches the descriptions of its options', () => {
+    fireEvent.changeText(screen.getByLabelText('Search'), 'atpadi');
+
+    expect(screen.getByText('Sunita More')).toBeOnTheScreen();
+    expect(screen.queryByText('Ramesh Patil')).toBeNull();
+  });
+
+  test('returns the pressed option to the sheet below', async () => {
+    await pressButton(/Sunita More/);
+
+    expect(screen.getByRole('button', { name: 'Sunita More' })).toBeOnTheScreen();
+  });
+});
