@@ -1,8 +1,12 @@
 import uuid
+from datetime import timedelta
 
 from django.db import models
+from django.utils import timezone
 
 from common.models import MAX_NAME_LENGTH, SyncedModel
+
+RESEND_PERIOD = timedelta(days=90)
 
 
 class Clinic(SyncedModel):
@@ -24,6 +28,22 @@ class Clinic(SyncedModel):
     change_version = models.BigIntegerField(default=0)
     # Part of every pull cursor. The restore procedure replaces it to expire them all.
     sync_epoch = models.UUIDField(default=uuid.uuid4)
+    restored_at = models.DateTimeField(null=True, blank=True)
 
     def __str__(self) -> str:
         return self.name
+
+    @property
+    def accepts_resent_records(self) -> bool:
+        """Whether phones may still hold records that a database restore has lost."""
+        return self.restored_at is not None and timezone.now() - self.restored_at < RESEND_PERIOD
+
+
+class ClinicRecord(SyncedModel):
+    """A synced record that belongs to one clinic. A subclass's Meta extends this one."""
+
+    clinic = models.ForeignKey(Clinic, on_delete=models.PROTECT, related_name="+", db_index=False)
+
+    class Meta:
+        abstract = True
+        indexes = [models.Index(fields=["clinic", "version"], name="%(class)s_version")]

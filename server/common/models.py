@@ -5,6 +5,7 @@ from django.utils import timezone
 
 MAX_NAME_LENGTH = 200
 MAX_TEXT_LENGTH = 10_000
+MAX_LINE_ID_LENGTH = 64
 
 
 class SyncedModel(models.Model):
@@ -16,6 +17,17 @@ class SyncedModel(models.Model):
     last_op_id = models.UUIDField(null=True, blank=True)
     # The clinic's change_version at the last write, which orders the pull.
     version = models.BigIntegerField(default=0)
+
+    class Meta:
+        abstract = True
+
+
+class Line(models.Model):
+    """A row that travels inside its parent's record."""
+
+    # The phone's id, which is unique only within the parent.
+    line_id = models.CharField(max_length=MAX_LINE_ID_LENGTH)
+    position = models.PositiveSmallIntegerField()
 
     class Meta:
         abstract = True

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from media.views import MediaUploadView, MediaView
+
+urlpatterns = [
+    path("media", MediaUploadView.as_view()),
+    path("media/<uuid:key>", MediaView.as_view()),
+]

@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sync.views import CatalogView, ClinicView, LogView, PullView, PushView, TransferView
+
+urlpatterns = [
+    path("clinic", ClinicView.as_view()),
+    path("sync/catalog", CatalogView.as_view()),
+    path("sync/ops", PushView.as_view()),
+    path("sync/changes", PullView.as_view()),
+    path("sync/log", LogView.as_view()),
+    path("team/transfer", TransferView.as_view()),
+]

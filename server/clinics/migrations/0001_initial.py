@@ -33,6 +33,7 @@ class Migration(migrations.Migration):
                 ("upi_id", models.CharField(blank=True, default="", max_length=200)),
                 ("change_version", models.BigIntegerField(default=0)),
                 ("sync_epoch", models.UUIDField(default=uuid.uuid4)),
+                ("restored_at", models.DateTimeField(blank=True, null=True)),
             ],
             options={
                 "abstract": False,

@@ -1,0 +1,80 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.http import HttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.negotiation import DefaultContentNegotiation
+from rest_framework.parsers import MultiPartParser
+from rest_framework.renderers import BaseRenderer
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.authentication import AuthenticatedRequest
+from common.serializers import ApiErrorSerializer, validate_data
+from media.selectors import create_not_found_error, find_visible_media
+from media.serializers import (
+    THUMBNAIL,
+    MediaKeySerializer,
+    MediaQuerySerializer,
+    MediaUploadSerializer,
+)
+from media.services import Upload, delete_media, store_upload
+from media.storage import read_file
+
+
+class JsonErrorNegotiation(DefaultContentNegotiation):
+    """Answers errors as JSON even when the request accepts only images."""
+
+    def select_renderer(
+        self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None
+    ) -> tuple[BaseRenderer, str]:
+        renderer = next(iter(renderers))
+        return renderer, renderer.media_type
+
+
+class MediaUploadView(APIView):
+    parser_classes = (MultiPartParser,)
+
+    @extend_schema(
+        operation_id="uploadMedia",
+        request=MediaUploadSerializer,
+        responses={200: MediaKeySerializer, 503: ApiErrorSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Store a visit's photo or the clinic's logo. Idempotent on `id`, which becomes the key."""
+        upload = Upload(**validate_data(MediaUploadSerializer, request.data))
+        store_upload(request.user, upload)
+        return Response(MediaKeySerializer(upload).data)
+
+
+class MediaView(APIView):
+    content_negotiation_class = JsonErrorNegotiation
+
+    @extend_schema(
+        operation_id="getMedia",
+        parameters=[MediaQuerySerializer],
+        responses={
+            (200, "image/jpeg", "image/png"): OpenApiTypes.BINARY,
+            503: ApiErrorSerializer,
+        },
+    )
+    def get(self, request: AuthenticatedRequest, key: UUID) -> HttpResponse:
+        """Return the image, if the member sees its visit."""
+        size = validate_data(MediaQuerySerializer, request.query_params).get("size")
+        media = find_visible_media(request.user, key)
+        if media is None:
+            raise create_not_found_error()
+        # A stored image is small, and ASGI would buffer a FileResponse whole anyway.
+        content = read_file(media.thumbnail_name if size == THUMBNAIL else media.image_name)
+        return HttpResponse(
+            content, content_type=media.content_type, headers={"Cache-Control": "no-store"}
+        )
+
+    @extend_schema(operation_id="deleteMedia", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, key: UUID) -> Response:
+        """Remove the image from its visit or clinic. Idempotent."""
+        delete_media(request.user, key)
+        return Response(status=status.HTTP_204_NO_CONTENT)
