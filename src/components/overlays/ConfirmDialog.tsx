@@ -6,7 +6,7 @@ import { Button } from '../controls/Button';
 import { IconBadge } from '../display/Icon';
 import { Text } from '../display/Text';
 import type { ConfirmOptions } from './confirmContext';
-import { Overlay } from './Overlay';
+import { Backdrop, Overlay } from './Overlay';
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
@@ -23,6 +23,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <Overlay onDismiss={() => onAnswer(false)}>
+      <Backdrop onPress={() => onAnswer(false)} />
       <View
         role="alertdialog"
         aria-modal

@@ -49,8 +49,20 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
+/** Catches a press outside a panel. Screen readers use the panel's own buttons instead. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Pressable
+      accessible={false}
+      testID="overlay-backdrop"
+      className="absolute inset-0"
+      onPress={onPress}
+    />
+  );
+}
+
 interface OverlayProps {
-  /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -66,13 +78,7 @@ function Layer({ onDismiss, children }: OverlayProps): null {
     const content = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <View className="flex-1" onAccessibilityEscape={onDismiss}>
-            <Pressable
-              accessible={false}
-              testID="overlay-backdrop"
-              className="absolute inset-0 bg-backdrop"
-              onPress={onDismiss}
-            />
+          <View className="flex-1 bg-backdrop" onAccessibilityEscape={onDismiss}>
             {children}
           </View>
         </NavigationRouteContext>

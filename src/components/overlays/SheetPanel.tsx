@@ -15,6 +15,7 @@ import { colors, radii } from '@/theme/tokens';
 
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
+import { Backdrop } from './Overlay';
 
 const DISMISS_DISTANCE = 80;
 const TOP_GAP = 16;
@@ -56,6 +57,7 @@ export function SheetPanel({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + TOP_GAP }]}
       >
+        <Backdrop onPress={onDismiss} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -92,7 +94,7 @@ export function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.surface,

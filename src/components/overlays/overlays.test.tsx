@@ -78,7 +78,7 @@ describe('BottomSheet', () => {
   test('closes on a press on the backdrop', () => {
     render(<PaymentSheet />, { wrapper: UiProvider });
 
-    fireEvent.press(screen.getByTestId('overlay-backdrop'));
+    fireEvent.press(screen.getByTestId('overlay-backdrop', { includeHiddenElements: true }));
 
     expect(queryHeading('Payment')).toBeNull();
   });
