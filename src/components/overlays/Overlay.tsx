@@ -5,14 +5,12 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
-  useSyncExternalStore,
   type Dispatch,
   type ReactElement,
   type ReactNode,
@@ -20,6 +18,8 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 
 type Layers = ReadonlyMap<string, ReactNode>;
 
@@ -104,23 +104,6 @@ function Layer({ onDismiss, children }: OverlayProps): null {
   }, []);
 
   return null;
-}
-
-/** Like useIsFocused, but also usable outside a navigator, where it is true. */
-function useIsScreenFocused(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 /**
