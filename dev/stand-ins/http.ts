@@ -27,7 +27,8 @@ export async function sendRequest(config: RequestConfig): Promise<AxiosResponse>
       validateStatus: null,
     });
     const isBinary = config.responseType === 'arraybuffer';
-    return isBinary ? { ...response, data: new Uint8Array(response.data).buffer } : response;
+    const data: unknown = isBinary ? new Uint8Array(response.data).buffer : response.data;
+    return { ...response, data, config };
   } catch (error) {
     const { code } = error as AxiosError;
     const isInterruption = code === AxiosError.ECONNABORTED || code === AxiosError.ERR_CANCELED;
