@@ -1,0 +1,92 @@
+import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+
+import { isAnyOf } from '@/database/conditions';
+import type { RecordRow } from '@/database/entities';
+import { consultancies } from '@/database/tables/consultancies';
+import { seasonCycles } from '@/database/tables/seasonCycles';
+import { visits } from '@/database/tables/visits';
+import type { DatabaseReader, MemberContext } from '@/database/types';
+import { getVisitAllowance, type VisitAllowance } from '@/domain/consultancies';
+import { groupBy } from '@/domain/groupBy';
+
+export interface ConsultancySummary {
+  consultancy: RecordRow<'consultancy'>;
+  cycleLabel: string | null;
+  allowance: VisitAllowance;
+}
+
+async function selectSummaries(
+  reader: DatabaseReader,
+  condition: SQL,
+  excludedVisitId?: string | null,
+): Promise<ConsultancySummary[]> {
+  const rows = await reader
+    .select({ consultancy: consultancies, cycleLabel: seasonCycles.label })
+    .from(consultancies)
+    .leftJoin(seasonCycles, eq(seasonCycles.id, consultancies.cycleId))
+    .where(condition)
+    .orderBy(
+      desc(eq(consultancies.status, 'active')),
+      desc(consultancies.startDate),
+      asc(consultancies.id),
+    );
+  const consultancyIds = rows.map((row) => row.consultancy.id);
+  const { id, consultancyId, status, visitType } = visits;
+  const linkedVisits = await reader
+    .select({ id, consultancyId, status, visitType })
+    .from(visits)
+    .where(isAnyOf(consultancyId, consultancyIds));
+  const visitsByConsultancy = groupBy(
+    linkedVisits.filter((visit) => visit.id !== excludedVisitId),
+    (visit) => visit.consultancyId,
+  );
+  return rows.map((row) => ({
+    ...row,
+    allowance: getVisitAllowance(
+      row.consultancy,
+      visitsByConsultancy.get(row.consultancy.id) ?? [],
+    ),
+  }));
+}
+
+/** Returns the active consultancies first, then the latest. */
+export function listConsultancies(
+  context: MemberContext,
+  { farmerId }: { farmerId: string },
+): Promise<ConsultancySummary[]> {
+  return selectSummaries(context.database, eq(consultancies.farmerId, farmerId));
+}
+
+interface ConsultancyArgs {
+  consultancyId: string;
+  /** The visit being edited, which must not count against the allowance. */
+  excludedVisitId?: string | null;
+}
+
+export async function getConsultancySummary(
+  context: MemberContext,
+  { consultancyId, excludedVisitId }: ConsultancyArgs,
+): Promise<ConsultancySummary | null> {
+  const condition = eq(consultancies.id, consultancyId);
+  const [summary] = await selectSummaries(context.database, condition, excludedVisitId);
+  return summary ?? null;
+}
+
+export async function getAllowance(
+  context: MemberContext,
+  args: ConsultancyArgs,
+): Promise<VisitAllowance | null> {
+  return (await getConsultancySummary(context, args))?.allowance ?? null;
+}
+
+/** Returns null unless the farmer has exactly one active consultancy. */
+export async function getDefaultConsultancyId(
+  context: MemberContext,
+  { farmerId }: { farmerId: string },
+): Promise<string | null> {
+  const [first, second] = await context.database
+    .select({ id: consultancies.id })
+    .from(consultancies)
+    .where(and(eq(consultancies.farmerId, farmerId), eq(consultancies.status, 'active')));
+  return first && !second ? first.id : null;
+}

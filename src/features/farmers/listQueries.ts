@@ -1,0 +1,64 @@
+import { and, count, eq } from 'drizzle-orm';
+
+import { matchesSearch } from '@/database/conditions';
+import type { RecordRow } from '@/database/entities';
+import { findRecord } from '@/database/rows';
+import { farmers } from '@/database/tables/farmers';
+import type { MemberContext } from '@/database/types';
+import { groupBy } from '@/domain/groupBy';
+import { getActiveCycle, listActiveCycles, type CycleRow } from '@/features/seasons/queries';
+
+export type FarmerRow = RecordRow<'farmer'>;
+
+export interface FarmerSummary {
+  farmer: FarmerRow;
+  activeCycle: CycleRow | null;
+}
+
+export interface FarmerSearch {
+  searchText: string;
+  isArchived: boolean;
+  limit: number;
+}
+
+export async function searchFarmers(
+  context: MemberContext,
+  { searchText, isArchived, limit }: FarmerSearch,
+): Promise<FarmerSummary[]> {
+  const rows = await context.database
+    .select()
+    .from(farmers)
+    .where(and(eq(farmers.archived, isArchived), matchesSearch(searchText, farmers.searchText)))
+    .orderBy(farmers.sortKey, farmers.id)
+    .limit(limit);
+  const farmerIds = rows.map((farmer) => farmer.id);
+  const cycles = await listActiveCycles(context.database, farmerIds);
+  const cyclesByFarmer = groupBy(cycles, (cycle) => cycle.farmerId);
+  return rows.map((farmer) => ({
+    farmer,
+    activeCycle: cyclesByFarmer.get(farmer.id)?.[0] ?? null,
+  }));
+}
+
+export async function getFarmerSummary(
+  context: MemberContext,
+  { farmerId }: { farmerId: string },
+): Promise<FarmerSummary | null> {
+  const farmer = await findRecord(context.database, 'farmer', farmerId);
+  return farmer && { farmer, activeCycle: await getActiveCycle(context, { farmerId }) };
+}
+
+export async function countFarmers(
+  context: MemberContext,
+  { searchText }: { searchText: string },
+): Promise<{ activeCount: number; archivedCount: number }> {
+  const rows = await context.database
+    .select({ isArchived: farmers.archived, farmerCount: count() })
+    .from(farmers)
+    .where(matchesSearch(searchText, farmers.searchText))
+    .groupBy(farmers.archived);
+  return {
+    activeCount: rows.find((row) => !row.isArchived)?.farmerCount ?? 0,
+    archivedCount: rows.find((row) => row.isArchived)?.farmerCount ?? 0,
+  };
+}
