@@ -60,16 +60,15 @@ export function getDefinition(entity: EntityName): EntityDefinition<AnyRecord> {
 
 export interface ChildEntity {
   entity: EntityName;
-  ownerField: string;
   ownerColumn: SQLiteColumn;
 }
 
-/** Returns the entities whose records are removed with a record of `ownerEntity`. */
+/** Returns the entities whose records are deleted with a record of `ownerEntity`. */
 export function getChildEntities(ownerEntity: EntityName): ChildEntity[] {
   return ENTITY_NAMES.flatMap((entity) => {
     const { owner, table } = getDefinition(entity);
     const ownerColumn = owner?.entity === ownerEntity && getTableColumns(table)[owner.field];
-    return ownerColumn ? [{ entity, ownerField: ownerColumn.name, ownerColumn }] : [];
+    return ownerColumn ? [{ entity, ownerColumn }] : [];
   });
 }
 

@@ -1,3 +1,5 @@
+import type { ZodType } from 'zod';
+
 import type { EntityName, SyncedRecord } from '@/domain/records';
 
 import type { RecordTable } from './columns';
@@ -9,11 +11,13 @@ type FieldPath<R> = Field<R> | `${Field<R>}.${string}`;
 /** What the sync layer needs to know about one entity. */
 export interface EntityDefinition<R extends SyncedRecord> {
   table: RecordTable & { $inferSelect: R };
-  /** The record that this one is removed with. */
+  /** The generated schema of the API's record. */
+  apiSchema: ZodType<SyncedRecord>;
+  /** The record that this one is deleted with. */
   owner?: { entity: EntityName; field: Field<R> };
   /** The ids, besides the owner's, that must reach the server before this record. */
   getReferencedIds?: (record: R) => (string | null)[];
-  /** Fields that payloads omit and that an edit never changes. */
+  /** Fields that the server owns, which an edit never changes. */
   serverFields?: Field<R>[];
   /** Fields that have their own one-field payload and that an edit never changes. */
   forwardOnlyFields?: Field<R>[];

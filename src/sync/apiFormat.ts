@@ -27,9 +27,9 @@ function convertAmounts(
   return amountFields.reduce((result, path) => convertField(result, path, convert), fields);
 }
 
+/** The server ignores the fields that it owns, except to recover them after a restore. */
 export function createPayload(entity: EntityName, record: SyncedRecord): Fields {
-  const omittedFields = [...ENVELOPE_FIELDS, ...(getDefinition(entity).serverFields ?? [])];
-  const payloadFields = getRecordFields(entity).filter((field) => !omittedFields.includes(field));
+  const payloadFields = getRecordFields(entity).filter((field) => !ENVELOPE_FIELDS.includes(field));
   return convertAmounts(entity, pickFields(record, payloadFields), (amount) =>
     formatApiAmount(Number(amount)),
   );

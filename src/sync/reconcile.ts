@@ -2,7 +2,7 @@ import type { SyncColumns } from '@/database/columns';
 import { isAnyOf } from '@/database/conditions';
 import { getDefinition, type RecordReference } from '@/database/entities';
 import { deleteRows, findRecord, pickFields, upsertRows } from '@/database/rows';
-import { mediaTransfers } from '@/database/tables/mediaTransfers';
+import { mediaTransfers, type MediaTransfer } from '@/database/tables/mediaTransfers';
 import { serverCopies, type ServerCopy } from '@/database/tables/serverCopies';
 import type { SyncOp } from '@/database/tables/syncOps';
 import type { EntityName, SyncedRecord } from '@/domain/records';
@@ -96,4 +96,12 @@ export async function reconcileRecord(
   if (ops.length > 0) return;
   if (transfers.length === 0) await transaction.delete(serverCopies).where(isCopyOf(reference));
   await releaseDeletedRecords(scope, entityId);
+}
+
+/** Reconciles the visit that a transfer belongs to, if it has one. */
+export async function reconcileTransfer(
+  scope: WriteScope,
+  { visitId }: Pick<MediaTransfer, 'visitId'>,
+): Promise<void> {
+  if (visitId !== null) await reconcileRecord(scope, { entity: 'visit', entityId: visitId });
 }

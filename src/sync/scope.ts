@@ -17,3 +17,8 @@ export function runInScope<T>(
 export function getCurrentInstant(context: MemberContext): Instant {
   return context.services.clock.getNow().toISOString();
 }
+
+/** Returns epoch milliseconds. */
+export function getCurrentTime(context: MemberContext): number {
+  return context.services.clock.getNow().getTime();
+}

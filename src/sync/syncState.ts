@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/errors';
 import type { Instant } from '@/domain/records';
 
 import type { QueueSummary } from './queueSummary';
@@ -17,7 +18,9 @@ export interface SyncState extends QueueSummary {
   isFirstSync: boolean;
   /** The records that the current or latest pull has stored. */
   receivedCount: number;
-  /** Why the latest push, pull or upload stopped. Null once it succeeds. */
+  /** The server's estimate of the records that the current pull has yet to fetch. */
+  remainingCount: number;
+  /** Why syncing stopped, until it next succeeds. A queue entry holds its own lastError. */
   failure: SyncFailure | null;
 }
 
@@ -30,5 +33,12 @@ export const INITIAL_SYNC_STATE: SyncState = {
   lastSyncedAt: null,
   isFirstSync: false,
   receivedCount: 0,
+  remainingCount: 0,
   failure: null,
 };
+
+export function classifyFailure(error: unknown): SyncFailure {
+  if (!(error instanceof ApiError)) return 'storage_failed';
+  if (error.status === null) return 'no_connection';
+  return error.code === 'invalid_reply' ? 'invalid_reply' : 'server_error';
+}

@@ -15,7 +15,10 @@ interface SyncValues {
   resyncMode: ResyncMode;
   /** The SCHEMA_VERSION of the app that last pulled from the start. */
   pulledSchemaVersion: number;
-  cacheFilledAt: Instant;
+  /** The logo whose file was cached last. */
+  logoKey: string;
+  /** The loggedAt of the newest entry that was read from GET /sync/log. */
+  logReadUntil: Instant;
   clinicEtag: string;
   catalogEtag: string;
 }

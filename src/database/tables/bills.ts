@@ -1,6 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zBill } from '@/api/generated/zod.gen';
 import type { Bill, BillLine, BillStatus, DiscountType } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -37,6 +38,7 @@ export const bills = sqliteTable(
 
 export const billEntity: EntityDefinition<Bill> = {
   table: bills,
+  apiSchema: zBill,
   owner: { entity: 'farmer', field: 'farmerId' },
   getReferencedIds: (bill) => [bill.consultancyId],
   serverFields: ['clinicId', 'createdBy', 'number', 'paidAmount', 'status'],

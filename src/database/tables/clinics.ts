@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zClinic } from '@/api/generated/zod.gen';
 import type { Clinic } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -28,5 +29,6 @@ export function getLogoKey({ logoUrl }: Pick<Clinic, 'logoUrl'>): string | null 
 
 export const clinicEntity: EntityDefinition<Clinic> = {
   table: clinics,
+  apiSchema: zClinic,
   getReferencedIds: (clinic) => [getLogoKey(clinic)],
 };

@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zConsultancy } from '@/api/generated/zod.gen';
 import type { Consultancy, ConsultancyStatus } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -27,6 +28,7 @@ export const consultancies = sqliteTable(
 
 export const consultancyEntity: EntityDefinition<Consultancy> = {
   table: consultancies,
+  apiSchema: zConsultancy,
   owner: { entity: 'farmer', field: 'farmerId' },
   getReferencedIds: (consultancy) => [consultancy.cycleId],
   serverFields: ['createdBy'],

@@ -1,5 +1,6 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zFarmerShare } from '@/api/generated/zod.gen';
 import type { FarmerShare } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -17,5 +18,6 @@ export const farmerShares = sqliteTable(
 
 export const farmerShareEntity: EntityDefinition<FarmerShare> = {
   table: farmerShares,
+  apiSchema: zFarmerShare,
   owner: { entity: 'farmer', field: 'farmerId' },
 };

@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zFarmer } from '@/api/generated/zod.gen';
 import type { Farmer, Language } from '@/domain/records';
 import { createSearchText } from '@/domain/search';
 
@@ -37,6 +38,7 @@ export const farmers = sqliteTable(
 
 export const farmerEntity: EntityDefinition<Farmer> = {
   table: farmers,
+  apiSchema: zFarmer,
   serverFields: ['clinicId', 'createdBy'],
   forwardOnlyFields: ['lastRemindedAt'],
   derivedColumns: {

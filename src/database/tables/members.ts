@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zMember } from '@/api/generated/zod.gen';
 import type { Member, MemberRole } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -15,4 +16,4 @@ export const members = sqliteTable('members', {
   active: integer({ mode: 'boolean' }).notNull(),
 });
 
-export const memberEntity: EntityDefinition<Member> = { table: members };
+export const memberEntity: EntityDefinition<Member> = { table: members, apiSchema: zMember };

@@ -1,6 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zPayment } from '@/api/generated/zod.gen';
 import type { Payment, PaymentMethod } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -27,6 +28,7 @@ export const payments = sqliteTable(
 
 export const paymentEntity: EntityDefinition<Payment> = {
   table: payments,
+  apiSchema: zPayment,
   owner: { entity: 'bill', field: 'billId' },
   serverFields: ['recordedBy'],
   amountFields: ['amount'],

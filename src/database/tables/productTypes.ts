@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zProductType } from '@/api/generated/zod.gen';
 import type { ProductType } from '@/domain/records';
 import { createSearchText } from '@/domain/search';
 
@@ -16,6 +17,7 @@ export const productTypes = sqliteTable('productTypes', {
 
 export const productTypeEntity: EntityDefinition<ProductType> = {
   table: productTypes,
+  apiSchema: zProductType,
   serverFields: ['clinicId'],
   derivedColumns: { searchText: ({ name }) => createSearchText(name) },
 };

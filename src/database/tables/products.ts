@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zProduct } from '@/api/generated/zod.gen';
 import type { Product } from '@/domain/records';
 import { createSearchText } from '@/domain/search';
 
@@ -20,6 +21,7 @@ export const products = sqliteTable(
 
 export const productEntity: EntityDefinition<Product> = {
   table: products,
+  apiSchema: zProduct,
   owner: { entity: 'productType', field: 'typeId' },
   derivedColumns: { searchText: ({ name }) => createSearchText(name) },
 };

@@ -1,5 +1,6 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zScheduleTemplate } from '@/api/generated/zod.gen';
 import type { AnchorType, ScheduleTemplate } from '@/domain/records';
 import { createSearchText } from '@/domain/search';
 
@@ -19,6 +20,7 @@ export const scheduleTemplates = sqliteTable('scheduleTemplates', {
 
 export const scheduleTemplateEntity: EntityDefinition<ScheduleTemplate> = {
   table: scheduleTemplates,
+  apiSchema: zScheduleTemplate,
   getReferencedIds: (template) => template.lines.map((line) => line.variantId),
   derivedColumns: { searchText: ({ name, crop }) => createSearchText(name, crop) },
 };

@@ -1,5 +1,6 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zSeasonCycle } from '@/api/generated/zod.gen';
 import type { AnchorType, CycleStatus, SeasonCycle } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -25,5 +26,6 @@ export const seasonCycles = sqliteTable(
 
 export const seasonCycleEntity: EntityDefinition<SeasonCycle> = {
   table: seasonCycles,
+  apiSchema: zSeasonCycle,
   owner: { entity: 'farmer', field: 'farmerId' },
 };

@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zSubProduct } from '@/api/generated/zod.gen';
 import type { PreHarvestInterval, SubProduct } from '@/domain/records';
 import { createSearchText } from '@/domain/search';
 
@@ -21,6 +22,7 @@ export const subProducts = sqliteTable(
 
 export const subProductEntity: EntityDefinition<SubProduct> = {
   table: subProducts,
+  apiSchema: zSubProduct,
   owner: { entity: 'product', field: 'productId' },
   derivedColumns: { searchText: ({ name }) => createSearchText(name) },
 };

@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zVariant } from '@/api/generated/zod.gen';
 import type { Variant } from '@/domain/records';
 import { createSearchText } from '@/domain/search';
 
@@ -22,6 +23,7 @@ export const variants = sqliteTable(
 
 export const variantEntity: EntityDefinition<Variant> = {
   table: variants,
+  apiSchema: zVariant,
   owner: { entity: 'subProduct', field: 'subProductId' },
   amountFields: ['price'],
   derivedColumns: { searchText: ({ label, packSize }) => createSearchText(label, packSize) },

@@ -1,6 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { zVisit } from '@/api/generated/zod.gen';
 import type { CalendarDate, Visit } from '@/domain/records';
 
 import { recordColumns } from '../columns';
@@ -47,6 +48,7 @@ function getScheduleEndDate({ lines, instructions }: Visit): CalendarDate | null
 
 export const visitEntity: EntityDefinition<Visit> = {
   table: visits,
+  apiSchema: zVisit,
   owner: { entity: 'farmer', field: 'farmerId' },
   getReferencedIds: (visit) => [
     visit.consultancyId,
