@@ -103,7 +103,7 @@ export function renderSchedule(input: ScheduleInput, locale: Locale): HtmlValue 
       (day, index) =>
         html`<div class="unbroken">
           ${index === 0 && html`<h2>${t('visit.schedule')}</h2>`}
-          <table>
+          <table class="schedule">
             <colgroup>
               <col width="18%" />
               <col width="19%" />

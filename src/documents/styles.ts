@@ -20,7 +20,7 @@ export function renderStyles(brandColor: string): Html {
     }
     @page {
       size: A4;
-      margin: 12mm;
+      margin: 36pt;
     }
     * {
       box-sizing: border-box;
@@ -62,13 +62,13 @@ export function renderStyles(brandColor: string): Html {
       padding-bottom: 16px;
     }
     footer {
+      break-before: avoid;
       border-top: 1px solid var(--outline);
       margin-top: 32px;
       padding-top: 10px;
     }
     table {
       border-collapse: collapse;
-      table-layout: fixed;
       width: 100%;
     }
     th,
@@ -107,6 +107,14 @@ export function renderStyles(brandColor: string): Html {
     }
     .end {
       text-align: right;
+    }
+    .numeric {
+      text-align: right;
+      white-space: nowrap;
+    }
+    .schedule {
+      table-layout: fixed;
+      border-bottom: 2px solid var(--outline);
     }
     .section {
       margin-top: 20px;

@@ -8,7 +8,7 @@ export interface Column {
 
 /** Each row holds one value per column. */
 export function renderTable(columns: Column[], rows: HtmlValue[][]): Html {
-  const alignments = columns.map((column) => column.isNumeric && 'end');
+  const alignments = columns.map((column) => column.isNumeric && 'numeric');
   const headerCells = columns.map(
     ({ title, widthPercent }, index) =>
       html`<th class="${alignments[index]}" width="${widthPercent}%">${title}</th>`,

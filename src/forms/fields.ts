@@ -28,9 +28,17 @@ interface NumberRules {
 /** PostgreSQL stores neither NUL nor an unpaired surrogate, and pasted text can hold both. */
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
 
-function reportError(context: z.RefinementCtx, message: string): never {
-  context.addIssue(message);
+function reportError(
+  context: z.RefinementCtx,
+  messageKey: ParseKeys,
+  parameters?: Record<string, string | number>,
+): never {
+  context.addIssue(formatFieldMessage(messageKey, parameters));
   return z.NEVER;
+}
+
+function reportTooLarge(context: z.RefinementCtx, max: DecimalString | number): never {
+  return reportError(context, 'validation.tooLarge', { max: groupDigits(String(max)) });
 }
 
 /** Trimmed text that may be empty. */
@@ -55,7 +63,7 @@ export const notesSchema = createTextSchema(MAX_NOTES_LENGTH);
 /** Gives ten digits, or an empty string for an empty field. */
 export const phoneSchema = z.string().transform((text, context) => {
   if (text.trim() === '') return '';
-  return parsePhone(text) ?? reportError(context, formatFieldMessage('validation.phone'));
+  return parsePhone(text) ?? reportError(context, 'validation.phone');
 });
 
 export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH)
@@ -77,27 +85,17 @@ export const dateSchema = createSelectionSchema('validation.dateRequired').refin
   formatFieldMessage('validation.dateRequired'),
 );
 
-function findRuleError(value: Big, rules: NumberRules): string | null {
-  if (value.eq(0) && !rules.isZeroAllowed) return formatFieldMessage('validation.positive');
-  if (!value.round(rules.decimalPlaces).eq(value)) {
-    return rules.decimalPlaces === 0
-      ? formatFieldMessage('validation.wholeNumber')
-      : formatFieldMessage('validation.decimalPlaces', { max: rules.decimalPlaces });
-  }
-  return value.gt(rules.max)
-    ? formatFieldMessage('validation.tooLarge', { max: groupDigits(String(rules.max)) })
-    : null;
-}
-
 /** Extra decimal places are refused, never rounded. */
 export function createDecimalSchema(rules: NumberRules): z.ZodType<DecimalString, string> {
   return z.string().transform((text, context) => {
     const { value, error } = parseTypedNumber(text);
-    if (error !== null) {
-      return reportError(context, formatFieldMessage(`validation.number.${error}`));
+    if (error !== null) return reportError(context, `validation.number.${error}`);
+    const decimal = Big(value);
+    if (decimal.eq(0) && !rules.isZeroAllowed) return reportError(context, 'validation.positive');
+    if (!decimal.round(rules.decimalPlaces).eq(decimal)) {
+      return reportError(context, 'validation.decimalPlaces', { max: rules.decimalPlaces });
     }
-    const ruleError = findRuleError(Big(value), rules);
-    return ruleError === null ? value : reportError(context, ruleError);
+    return decimal.gt(rules.max) ? reportTooLarge(context, rules.max) : value;
   });
 }
 
@@ -117,25 +115,16 @@ export const positiveAmountSchema = createDecimalSchema(AMOUNT_RULES).transform(
 
 /** Accepts a leading minus sign only when `min` is negative. */
 export function createIntegerSchema(min: number, max: number): z.ZodType<number, string> {
-  const magnitudeSchema = createDecimalSchema({
-    decimalPlaces: 0,
-    max: Math.max(max, -min),
-    isZeroAllowed: true,
+  return z.string().transform((text, context) => {
+    const unsignedText = min < 0 ? text.replace(/^\s*[-−]/, '') : text;
+    const { value, error } = parseTypedNumber(unsignedText);
+    if (error !== null) return reportError(context, `validation.number.${error}`);
+    if (value.includes('.')) return reportError(context, 'validation.wholeNumber');
+    const integer = unsignedText === text ? Number(value) : 0 - Number(value);
+    if (integer < min) return reportError(context, 'validation.tooSmall', { min });
+    if (integer > max) return reportTooLarge(context, max);
+    return integer;
   });
-  return z
-    .string()
-    .transform((text, context) => {
-      const unsignedText = min < 0 ? text.replace(/^\s*[-−]/, '') : text;
-      const result = magnitudeSchema.safeParse(unsignedText);
-      if (!result.success) return reportError(context, `${result.error.issues[0]?.message}`);
-      return unsignedText === text ? Number(result.data) : 0 - Number(result.data);
-    })
-    .pipe(
-      z
-        .number()
-        .min(min, formatFieldMessage('validation.tooSmall', { min }))
-        .max(max, formatFieldMessage('validation.tooLarge', { max })),
-    );
 }
 
 /** An empty field gives null. Any other text must pass `schema`. */
