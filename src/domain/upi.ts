@@ -8,7 +8,7 @@ export interface UpiRequest {
 }
 
 export function isUpiId(text: string): boolean {
-  return /^[A-Za-z0-9._-]{2,256}@[A-Za-z][A-Za-z0-9]{1,63}$/.test(text);
+  return /^[A-Za-z0-9._-]{2,135}@[A-Za-z][A-Za-z0-9]{1,63}$/.test(text);
 }
 
 function encodeParameter(text: string, maxLength: number): string {
