@@ -1,0 +1,155 @@
+import path from 'node:path';
+
+import type { Browser, Page, Request } from 'playwright-core';
+
+import { i18n } from '@/i18n';
+
+import { signInMember } from '../sample-data/client';
+import type { ApiServer } from '../scripts/apiServer';
+import { auditPage, type Findings } from './audit';
+import type { Sample } from './clinics';
+import { createDeviceSteps, waitForApp } from './deviceSteps';
+import { createSteps, scrollTallestView, STEP_TIMEOUT_MS } from './steps';
+import type { CaptureOptions, Scene } from './types';
+import type { Variant } from './variants';
+
+const MAX_VIEWPORT_HEIGHT = 2400;
+const LARGE_TEXT_CSS = 'html { text-size-adjust: 130% !important; }';
+/** Chromium logs each 4xx, 5xx and closed socket itself. The app handles those. */
+const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+
+export interface RunEnvironment {
+  browser: Browser;
+  server: ApiServer;
+  previewUrl: string;
+  outputDirectory: string;
+  hasLargeText: boolean;
+}
+
+export interface SceneResult extends Findings {
+  fileNames: string[];
+  /** True when the scene may have changed the sample, which no later scene may then use. */
+  hasChangedSample: boolean;
+}
+
+export async function runScene(
+  scene: Scene,
+  variant: Variant,
+  sample: Sample,
+  environment: RunEnvironment,
+): Promise<SceneResult> {
+  const { server, outputDirectory, hasLargeText } = environment;
+  const { language, viewport } = variant;
+  const result: SceneResult = { errors: [], warnings: [], fileNames: [], hasChangedSample: false };
+  const page = await openPage(variant, environment);
+  const t = i18n.getFixedT(language);
+  const steps = createSteps(page, sample, t);
+
+  function recordError(message: string): void {
+    if (!scene.expectedErrors?.some((pattern) => pattern.test(message))) {
+      result.errors.push(`Console error: ${message.slice(0, 800)}`);
+    }
+  }
+  page.on('pageerror', (error) => recordError(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
+      recordError(message.text());
+    }
+  });
+  page.on('request', (request) => {
+    result.hasChangedSample ||= isWriteRequest(request, server.apiUrl);
+  });
+
+  async function writeScreenshot(suffix?: string): Promise<void> {
+    const name = suffix ? `${scene.name}-${suffix}` : scene.name;
+    const fileName = `${name}.${language}${hasLargeText ? '.large' : ''}.png`;
+    await page.screenshot({ path: path.join(outputDirectory, fileName) });
+    result.fileNames.push(fileName);
+  }
+
+  async function capture(suffix?: string, options: CaptureOptions = {}): Promise<void> {
+    await steps.waitUntilIdle();
+    if (options.isFullHeight) {
+      const height = viewport.height + (await scrollTallestView(page, 0));
+      await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_VIEWPORT_HEIGHT) });
+      await steps.waitUntilIdle();
+    }
+    await writeScreenshot(suffix);
+    const { errors, warnings } = await auditPage(page, language);
+    result.errors.push(...errors);
+    result.warnings.push(...warnings);
+    if (options.isFullHeight) await page.setViewportSize(viewport);
+  }
+
+  try {
+    await page.goto(environment.previewUrl, { waitUntil: 'commit' });
+    // An uncaught error at launch leaves a blank page, which is not worth waiting for.
+    await Promise.race([waitForApp(page), rejectOnPageError(page)]);
+    await scene.run({
+      ...steps,
+      ...createDeviceSteps(page, server.apiUrl),
+      page,
+      t,
+      language,
+      sample,
+      capture,
+      connectAs(accountKey) {
+        result.hasChangedSample = true;
+        return signInMember(server.apiUrl, sample.accounts[accountKey]);
+      },
+      getServer() {
+        result.hasChangedSample = true;
+        return server;
+      },
+    });
+  } catch (error) {
+    result.errors.push(error instanceof Error ? (error.stack ?? error.message) : String(error));
+    await writeScreenshot('FAILED');
+  } finally {
+    await page.context().close();
+  }
+  return result;
+}
+
+function rejectOnPageError(page: Page): Promise<never> {
+  return new Promise((_resolve, reject) => page.once('pageerror', reject));
+}
+
+function isWriteRequest(request: Request, apiUrl: string): boolean {
+  return (
+    request.url().startsWith(apiUrl) &&
+    !['GET', 'HEAD', 'OPTIONS'].includes(request.method()) &&
+    !/\/auth\/(login|refresh|logout)$/.test(request.url())
+  );
+}
+
+/** A browser context has its own storage, like a new phone. */
+async function openPage(variant: Variant, environment: RunEnvironment): Promise<Page> {
+  const context = await environment.browser.newContext({
+    viewport: variant.viewport,
+    isMobile: true,
+    reducedMotion: 'reduce',
+  });
+  context.setDefaultTimeout(STEP_TIMEOUT_MS);
+  // Metro's sockets stay silent, so the page never reloads.
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
+  // tsx wraps named functions in __name(), including those that run in the page.
+  await context.addInitScript('window.__name = (value) => value');
+  await context.addInitScript(
+    ({ apiUrl, language, css }) => {
+      window.previewApiUrl = apiUrl;
+      // The printer stand-in would open a tab.
+      window.open = () => null;
+      if (!localStorage.getItem('language')) localStorage.setItem('language', language);
+      const sheet = new CSSStyleSheet();
+      sheet.replaceSync(css);
+      document.adoptedStyleSheets = [sheet];
+    },
+    {
+      apiUrl: environment.server.apiUrl,
+      language: variant.language,
+      css: environment.hasLargeText ? LARGE_TEXT_CSS : '',
+    },
+  );
+  return context.newPage();
+}

@@ -1,0 +1,12 @@
+import type { Scene } from '../types';
+
+export const scenes: Scene[] = [
+  {
+    name: 'first-run',
+    async run({ capture, signIn }) {
+      await capture('signed-out');
+      await signIn();
+      await capture('signed-in');
+    },
+  },
+];

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement, Fragment, type ReactElement } from 'react';
+
+import { App } from '@/App';
+import { createExpoServices } from '@/services/createExpoServices';
+import { DatePickerHost } from '@/services/DatePickerHost';
+
+// App hides the splash screen once its fonts and session are loaded.
+void preventAutoHideAsync();
+
+const services = createExpoServices();
+
+function Root(): ReactElement {
+  return createElement(
+    Fragment,
+    null,
+    createElement(App, { services }),
+    createElement(DatePickerHost),
+  );
+}
+
+registerRootComponent(Root);
