@@ -49,6 +49,7 @@ export function settleResponse(response: AxiosResponse): AxiosResponse {
 export function createNodeClient(baseURL: string): AxiosInstance {
   return nodeAxios.create({
     baseURL,
+    env: { FormData },
     adapter: async (config) => settleResponse(await sendRequest(await encodeRequest(config))),
   });
 }

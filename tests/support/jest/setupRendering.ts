@@ -6,3 +6,15 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// A killed app cannot cancel the timers of RTK Query and the charts, which would keep Jest running.
+const timeouts = new Set<ReturnType<typeof setTimeout>>();
+const startTimeout = setTimeout;
+Object.assign(globalThis, {
+  setTimeout(...parameters: Parameters<typeof setTimeout>) {
+    const timeout = startTimeout(...parameters);
+    timeouts.add(timeout);
+    return timeout;
+  },
+});
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
