@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, QueryState, StackScreen } from '@/components';
+import type { LocalQuery } from '@/store/useLocalQuery';
+
+interface FormLoaderProps<Data> {
+  title: string;
+  /** The records that the form starts from. Null means that they are gone. */
+  query: LocalQuery<Data | null>;
+  /** `isRemoved` is true when the records went away after the form opened. */
+  children: (data: Data, isRemoved: boolean) => ReactElement;
+}
+
+/** Mounts a form on the first result of `query`, and keeps it mounted whatever follows. */
+export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactElement {
+  const [firstData, setFirstData] = useState<Data | null>(null);
+  if (firstData === null && query.data) setFirstData(query.data);
+
+  if (firstData !== null) return children(firstData, query.data === null);
+  return (
+    <StackScreen title={title}>
+      <QueryState query={query} skeleton="form">
+        {() => null}
+      </QueryState>
+    </StackScreen>
+  );
+}
+
+export function RemovedRecordBanner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Banner tone="danger" title={t('common.removed.title')} message={t('errors.recordRemoved')} />
+  );
+}
