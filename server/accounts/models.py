@@ -1,5 +1,4 @@
 import uuid
-from typing import ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -24,7 +23,7 @@ class Member(SyncedModel, AbstractBaseUser):
     # Not synced: write it with QuerySet.update(), without the clinic lock or a new version.
     last_sync_at = models.DateTimeField(null=True, blank=True)
 
-    objects: ClassVar[BaseUserManager["Member"]] = BaseUserManager()
+    objects = BaseUserManager["Member"]()
 
     USERNAME_FIELD = "email"
 

@@ -77,7 +77,7 @@ def log_out(refresh_token: str) -> None:
 
 def end_sessions(member: Member, *, kept_session: DeviceSession | None = None) -> None:
     """Revoke the member's tokens and close their sockets, except those of `kept_session`."""
-    member.sessions.exclude(id=kept_session.id if kept_session else None).delete()
+    member.sessions.exclude(id__in=[kept_session.id] if kept_session else []).delete()
     transaction.on_commit(partial(notify_sessions_ended, member.clinic_id))
 
 

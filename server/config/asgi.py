@@ -8,8 +8,8 @@ django_application = get_asgi_application()
 
 # These modules import models and settings, which the call above loads.
 from common.body_limit import BodyLimitMiddleware  # noqa: E402
-from live.routing import websocket_router  # noqa: E402
+from live.consumers import EventsConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(django_application), "websocket": websocket_router}
+    {"http": BodyLimitMiddleware(django_application), "websocket": EventsConsumer.as_asgi()}
 )

@@ -14,6 +14,7 @@ from live.notifications import get_group_name
 
 logger = logging.getLogger(__name__)
 
+EVENTS_PATH = "/sync/events"
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 SESSION_CHECK_INTERVAL_SECONDS = 60
 
@@ -40,6 +41,9 @@ class EventsConsumer(AsyncJsonWebsocketConsumer):
             self._cancel_timer()
 
     async def connect(self) -> None:
+        if self.scope["path"] != EVENTS_PATH:
+            await self.close()
+            return
         await self.accept()
         self.timer = asyncio.create_task(self._close_after_timeout())
 

@@ -24,3 +24,7 @@ class MemberFactory(factory.django.DjangoModelFactory):
             lock.save_record(member)
         member.clinic.change_version = member.version
         return member
+
+
+def create_wrong_code(code):
+    return "111111" if code == "000000" else "000000"

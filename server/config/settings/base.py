@@ -89,6 +89,7 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "Accounts, sync and media for the Baagmitra app.",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "COMPONENT_SPLIT_PATCH": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     # Enums stay inline: several entities have a `status`, and their component names would collide.
     "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enum_id_removal"],

@@ -1,0 +1,37 @@
+import select
+import socket
+import socketserver
+import threading
+from contextlib import suppress
+
+from tests.support.processes import LOOPBACK
+
+
+class TcpProxy(socketserver.ThreadingTCPServer):
+    """Forwards a loopback port to `target_address`. Clear `is_available` to simulate an outage."""
+
+    daemon_threads = True
+
+    def __init__(self, target_address):
+        super().__init__((LOOPBACK, 0), _ForwardingHandler)
+        self.target_address = target_address
+        self.port = self.server_address[1]
+        self.is_available = True
+        threading.Thread(target=self.serve_forever, args=(0.05,), daemon=True).start()
+
+    def stop(self):
+        self.is_available = False
+        self.shutdown()
+        self.server_close()
+
+
+class _ForwardingHandler(socketserver.BaseRequestHandler):
+    def handle(self):
+        with suppress(OSError), socket.create_connection(self.server.target_address) as upstream:
+            peers = {self.request: upstream, upstream: self.request}
+            while self.server.is_available:
+                for source in select.select(peers, [], [], 0.05)[0]:
+                    data = source.recv(65536)
+                    if not data or not self.server.is_available:
+                        return
+                    peers[source].sendall(data)
