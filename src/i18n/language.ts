@@ -23,6 +23,10 @@ export async function saveLanguage(
   await storage.setItem(LANGUAGE_KEY, language);
 }
 
+export function getLanguage(): Language {
+  return parseLanguage(i18n.language);
+}
+
 export function useLanguage(): Language {
   return parseLanguage(useTranslation().i18n.language);
 }

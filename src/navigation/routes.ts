@@ -31,7 +31,16 @@ export type RootRoutes = {
   ConsultancyForm: { consultancyId?: string; farmerId?: string };
 
   VisitDetail: { visitId: string };
-  VisitForm: { visitId?: string; farmerId?: string; consultancyId?: string; date?: CalendarDate };
+  VisitForm: {
+    visitId?: string;
+    /** Opens a planned visit as done, today, by the signed-in member. */
+    startsVisit?: boolean;
+    farmerId?: string;
+    consultancyId?: string;
+    date?: CalendarDate;
+    /** The default is "planned" for a future date, and "done" otherwise. */
+    status?: 'planned' | 'done';
+  };
   DueVisits: undefined;
   Templates: undefined;
   TemplateForm: { templateId?: string; sourceVisitId?: string };
