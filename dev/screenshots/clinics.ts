@@ -15,19 +15,15 @@ export type AccountKey = MemberKey | 'emptyAdmin';
 /** A filled clinic, and the admin of an empty one. */
 export interface Sample extends SampleRecords {
   clinicName: string;
-  accounts: Record<AccountKey, TestAccount>;
+  accounts: Record<AccountKey, Omit<TestAccount, 'apiUrl' | 'tokens'>>;
 }
-
-let sampleCount = 0;
 
 export async function createSample(server: ApiServer, variant: Variant): Promise<Sample> {
   const { memberNames, dataset } = variant;
-  // An email address is unique across clinics.
-  const suffix = ++sampleCount;
   const createAccount = (name: string, mailbox: string, role: MemberRole) => ({
     name,
     role,
-    email: `${mailbox}${dataset.hasLongNames ? '.siddheshwar.krushi' : ''}${suffix}@example.com`,
+    email: `${mailbox}${dataset.hasLongNames ? '.siddheshwar.krushi' : ''}@example.com`,
     password: PASSWORD,
   });
 

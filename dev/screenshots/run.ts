@@ -7,13 +7,15 @@ import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { Browser } from 'playwright-core';
+
 import { startApiServer } from '../scripts/apiServer';
 import { launchChromium } from '../scripts/chromium';
-import { createSample, type Sample } from './clinics';
 import { captureDocuments } from './documents';
 import { loadScenes } from './loadScenes';
 import { startPreviewServer } from './previewServer';
 import { runScene, type RunEnvironment, type SceneResult } from './runScene';
+import { prepareSnapshot, restoreSnapshot } from './sampleSnapshot';
 import type { Scene } from './types';
 import { VARIANTS, type Variant } from './variants';
 
@@ -32,18 +34,22 @@ function reportResult(scene: Scene, variant: Variant, result: SceneResult): void
   if (result.errors.length > 0) process.exitCode = 1;
 }
 
-/** Scenes share a sample until one of them writes to the server. */
+/** Each variant has a server of its own, whose data is restored before each scene. */
 async function runVariant(
   scenes: Scene[],
   variant: Variant,
-  environment: RunEnvironment,
+  environment: Omit<RunEnvironment, 'server'>,
 ): Promise<void> {
-  let sample: Sample | null = null;
-  for (const scene of scenes) {
-    sample ??= await createSample(environment.server, variant);
-    const result = await runScene(scene, variant, sample, environment);
-    reportResult(scene, variant, result);
-    if (result.hasChangedSample) sample = null;
+  const server = await startApiServer();
+  try {
+    const snapshot = await prepareSnapshot(server, variant);
+    for (const scene of scenes) {
+      await restoreSnapshot(server, snapshot);
+      const result = await runScene(scene, variant, snapshot.sample, { ...environment, server });
+      reportResult(scene, variant, result);
+    }
+  } finally {
+    await server.stop();
   }
 }
 
@@ -52,25 +58,20 @@ async function captureScenes(
   variants: Variant[],
   hasLargeText: boolean,
 ): Promise<void> {
-  const cleanups: (() => unknown)[] = [];
+  const preview = await startPreviewServer(process.env.PREVIEW_URL);
+  let browser: Browser | undefined;
   try {
-    const preview = await startPreviewServer(process.env.PREVIEW_URL);
-    cleanups.push(preview.stop);
-    const server = await startApiServer();
-    cleanups.push(server.stop);
-    const browser = await launchChromium();
-    cleanups.push(() => browser.close());
-
+    browser = await launchChromium();
     const environment = {
       browser,
-      server,
       previewUrl: preview.url,
       outputDirectory: OUTPUT_DIRECTORY,
       hasLargeText,
     };
     await Promise.all(variants.map((variant) => runVariant(scenes, variant, environment)));
   } finally {
-    for (const cleanup of cleanups.reverse()) await cleanup();
+    preview.stop();
+    await browser?.close();
   }
 }
 
@@ -95,6 +96,9 @@ async function captureScreenshots(): Promise<void> {
   if (scenes.length > 0) await captureScenes(scenes, variants, values['large-text'] ?? false);
   if (isSelected('documents')) await captureDocuments(OUTPUT_DIRECTORY);
 }
+
+// Throttle counters in Redis would outlive the restore between scenes.
+process.env.REDIS_URL = '';
 
 captureScreenshots().catch((error: Error) => {
   console.error(error.stack);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Browser, Page, Request } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { i18n } from '@/i18n';
 
@@ -28,8 +28,6 @@ export interface RunEnvironment {
 
 export interface SceneResult extends Findings {
   fileNames: string[];
-  /** True when the scene may have changed the sample, which no later scene may then use. */
-  hasChangedSample: boolean;
 }
 
 export async function runScene(
@@ -40,7 +38,7 @@ export async function runScene(
 ): Promise<SceneResult> {
   const { server, outputDirectory, hasLargeText } = environment;
   const { language, viewport } = variant;
-  const result: SceneResult = { errors: [], warnings: [], fileNames: [], hasChangedSample: false };
+  const result: SceneResult = { errors: [], warnings: [], fileNames: [] };
   const page = await openPage(variant, environment);
   const t = i18n.getFixedT(language);
   const steps = createSteps(page, sample, t);
@@ -55,9 +53,6 @@ export async function runScene(
     if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
       recordError(message.text());
     }
-  });
-  page.on('request', (request) => {
-    result.hasChangedSample ||= isWriteRequest(request, server.apiUrl);
   });
 
   async function writeScreenshot(suffix?: string): Promise<void> {
@@ -93,15 +88,11 @@ export async function runScene(
       language,
       sample,
       capture,
-      connectAs(accountKey) {
-        result.hasChangedSample = true;
-        return signInMember(server.apiUrl, sample.accounts[accountKey]);
-      },
-      getServer() {
-        result.hasChangedSample = true;
-        return server;
-      },
+      connectAs: (accountKey) => signInMember(server.apiUrl, sample.accounts[accountKey]),
+      getServer: () => server,
     });
+    // A request still in flight would reach the next scene's data.
+    await steps.waitUntilIdle();
   } catch (error) {
     result.errors.push(error instanceof Error ? (error.stack ?? error.message) : String(error));
     await writeScreenshot('FAILED');
@@ -113,14 +104,6 @@ export async function runScene(
 
 function rejectOnPageError(page: Page): Promise<never> {
   return new Promise((_resolve, reject) => page.once('pageerror', reject));
-}
-
-function isWriteRequest(request: Request, apiUrl: string): boolean {
-  return (
-    request.url().startsWith(apiUrl) &&
-    !['GET', 'HEAD', 'OPTIONS'].includes(request.method()) &&
-    !/\/auth\/(login|refresh|logout)$/.test(request.url())
-  );
 }
 
 /** A browser context has its own storage, like a new phone. */

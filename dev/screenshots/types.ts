@@ -69,7 +69,7 @@ export interface SceneContext extends Steps, DeviceSteps {
   capture(suffix?: string, options?: CaptureOptions): Promise<void>;
 }
 
-/** Each file in scenes/ exports `scenes: Scene[]`. A scene starts signed out on a new phone. */
+/** Each file in scenes/ exports `scenes`, an array of these. A scene starts signed out on a new phone. */
 export interface Scene {
   name: string;
   /** Console errors that the scene provokes on purpose. */

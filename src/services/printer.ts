@@ -5,8 +5,8 @@ import { moveToCache } from './files';
 import type { ClockService, PrinterService } from './types';
 
 const RENDER_TIMEOUT_MS = 30_000;
-/** The 12 mm of the documents' @page rule, in points. Android reads that rule; iOS needs this. */
-const MARGIN = 34;
+/** The margin of the documents' @page rule, in points. Android reads that rule; iOS needs this. */
+const MARGIN = 36;
 const A4_PAGE = {
   width: 595,
   height: 842,

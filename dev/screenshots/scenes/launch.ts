@@ -1,6 +1,6 @@
 import type { Scene } from '../types';
 
-export const scenes: Scene[] = [
+export const scenes = [
   {
     name: 'first-run',
     async run({ capture, signIn }) {
@@ -9,4 +9,4 @@ export const scenes: Scene[] = [
       await capture('signed-in');
     },
   },
-];
+] satisfies Scene[];
