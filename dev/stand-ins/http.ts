@@ -1,5 +1,10 @@
-import { AxiosError, type AxiosInstance, type AxiosResponse, type AxiosStatic } from 'axios';
-import type { InternalAxiosRequestConfig as RequestConfig } from 'axios';
+import {
+  AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  type AxiosStatic,
+  type InternalAxiosRequestConfig as RequestConfig,
+} from 'axios';
 
 import { createNetworkError } from './faults';
 

@@ -17,6 +17,7 @@ export interface TestPhone extends MemberContext {
   engine: SyncEngine;
   /** True once /auth/refresh has answered 401. */
   isSessionExpired(): boolean;
+  /** Pushes, pulls and waits for the photo transfers. */
   sync(): Promise<void>;
   /** Kills the process and returns the phone as it opens again, before any sync. */
   restart(): Promise<TestPhone>;
@@ -43,7 +44,10 @@ async function openPhone(device: TestDevice, credentials: Credentials): Promise<
     api,
     engine,
     isSessionExpired: () => isExpired,
-    sync: () => engine.syncNow(),
+    async sync() {
+      await engine.syncNow();
+      await engine.waitUntilIdle();
+    },
     restart() {
       device.restart();
       return openPhone(device, credentials);

@@ -62,5 +62,6 @@ urlpatterns = [
     path("testing/members/<uuid:member_id>/expire-tokens", csrf_exempt(expire_access_tokens)),
     path("testing/members/<uuid:member_id>/end-sessions", csrf_exempt(end_sessions)),
     path("testing/mail", list_mail),
+    path("testing/snapshots/", include("dev.screenshots.snapshots")),
     path("", include("config.urls")),
 ]
