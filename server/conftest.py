@@ -7,6 +7,8 @@ from accounts.sessions import start_session
 from accounts.tests.factories import MemberFactory
 from clinics.tests.factories import ClinicFactory
 
+pytest_plugins = ["sync.tests.fixtures"]
+
 
 @pytest.fixture(autouse=True)
 def _isolate_state(settings, tmp_path):

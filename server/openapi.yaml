@@ -962,7 +962,8 @@ components:
           type: string
         currency:
           type: string
-        billPrefix: {}
+        billPrefix:
+          type: string
         nextBillNo:
           type: integer
         reminderTemplate:
@@ -971,7 +972,8 @@ components:
           type: string
         reminderTemplateHindi:
           type: string
-        upiId: {}
+        upiId:
+          type: string
       required:
       - address
       - billPrefix
@@ -1017,7 +1019,7 @@ components:
         billPrefix:
           oneOf:
           - type: string
-            pattern: ^[A-Za-z0-9/-]*$
+            pattern: ^[A-Za-z0-9/-]+$
           - type: string
             maxLength: 0
         nextBillNo:

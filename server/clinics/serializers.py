@@ -19,7 +19,7 @@ class ClinicSerializer(RecordSerializer):
     )
     currency = serializers.RegexField(r"^[A-Z]{3}$", required=False)
     billPrefix = serializers.RegexField(
-        r"^[A-Za-z0-9/-]*$", source="bill_prefix", allow_blank=True, required=False
+        r"^[A-Za-z0-9/-]+$", source="bill_prefix", allow_blank=True, required=False
     )
     nextBillNo = CountField(source="next_bill_no", min_value=1, required=False)
     reminderTemplate = TextField(source="reminder_template", required=False)

@@ -23,6 +23,7 @@ from common.fields import InstantField, NameField, QuantityField
 from common.models import MAX_LINE_ID_LENGTH
 
 MAX_LINE_COUNT = 300
+OUTPUT_KEYWORDS = {"type", "format", "enum", "items", "nullable", "description"}
 
 # A record or a payload as it travels: camelCase keys and JSON values.
 JsonObject = dict[str, Any]
@@ -101,23 +102,27 @@ def _build_column_expression(field: "serializers.Field[Any, Any, Any, Any]") -> 
 
 
 class SyncedSerializerSchema(OpenApiSerializerExtension):  # type: ignore[no-untyped-call]
-    """Describes a record as complete, and keeps the input rules to its `…Request` payload."""
+    """Describes a record as complete, and keeps the input rules to its request component."""
 
     target_class = SyncedSerializer
     match_subclasses = True
 
-    OUTPUT_KEYWORDS = frozenset({"type", "format", "enum", "items", "nullable", "description"})
-
     def map_serializer(self, auto_schema: AutoSchema, direction: Direction) -> JsonObject:
-        schema: JsonObject = auto_schema._map_serializer(
+        schema: JsonObject = auto_schema._map_serializer(  # type: ignore[no-untyped-call]
             self.target, direction, bypass_extensions=True
         )
         # Every subclass would inherit SyncedSerializer's docstring as its description.
         schema.pop("description", None)
         if direction == "response":
+            properties = schema["properties"]
             schema["properties"] = {
-                name: {key: value for key, value in field.items() if key in self.OUTPUT_KEYWORDS}
-                for name, field in schema["properties"].items()
+                name: _drop_input_rules(properties[name]) for name in properties
             }
-            schema["required"] = sorted(schema["properties"])
+            schema["required"] = sorted(properties)
         return schema
+
+
+def _drop_input_rules(field_schema: JsonObject) -> JsonObject:
+    # A pattern that allows a blank value is a oneOf of two strings.
+    keywords = {**field_schema.get("oneOf", [{}])[0], **field_schema}
+    return {keyword: value for keyword, value in keywords.items() if keyword in OUTPUT_KEYWORDS}

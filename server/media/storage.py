@@ -10,6 +10,7 @@ from rest_framework import status
 
 from common.error_codes import ErrorCode
 from common.errors import ApiError
+from media.selectors import create_not_found_error
 from outbox.services import enqueue_job
 
 logger = logging.getLogger(__name__)
@@ -31,6 +32,9 @@ def read_file(name: str) -> bytes:
     try:
         with default_storage.open(name) as file:
             content: bytes = file.read()
+    except FileNotFoundError as error:
+        # A restored database can name a file that was deleted after the backup.
+        raise create_not_found_error() from error
     except OSError as error:
         raise _create_storage_error(error) from error
     return content

@@ -43,7 +43,7 @@ class OpSerializer(serializers.Serializer[Any]):
     baseOpId = serializers.UUIDField(allow_null=True, required=False)
 
 
-@extend_schema_field(OpSerializer(many=True, max_length=MAX_OP_COUNT))
+@extend_schema_field(serializers.ListField(child=OpSerializer(), max_length=MAX_OP_COUNT))
 class RawOpListField(serializers.Field[list[object], object, list[object], Any]):
     """Leaves the ops unvalidated, so that a malformed one rejects only itself."""
 

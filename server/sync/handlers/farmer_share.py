@@ -14,6 +14,11 @@ class FarmerShareHandler(FarmerRecordHandler[FarmerShare]):
     is_editable = False
     is_deletable = True
 
+    def authorize(self, op: Op, stored: FarmerShare | None) -> None:
+        super().authorize(op, stored)
+        if stored is not None:
+            _check_sharing_permission(op, stored.farmer)
+
     def save(self, op: Op, edit: Edit[FarmerShare]) -> None:
         share = edit.row
         self.assign_farmer(op, edit)
@@ -22,9 +27,6 @@ class FarmerShareHandler(FarmerRecordHandler[FarmerShare]):
         if share.member_id not in get_assigned_member_ids(share.farmer):
             republish_farmers(op.lock, [share.farmer_id])
         op.lock.save_record(share)
-
-    def check_delete(self, op: Op, stored: FarmerShare) -> None:
-        _check_sharing_permission(op, stored.farmer)
 
     def delete(self, op: Op, stored: FarmerShare) -> None:
         farmer = stored.farmer

@@ -1,0 +1,139 @@
+"""Who may call which endpoint. A new URL needs a row here."""
+
+import re
+
+import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
+from django.urls import URLResolver, get_resolver
+
+from accounts.models import Member
+from accounts.tests.factories import PASSWORD, MemberFactory
+from sync.tests.payloads import build_image, create_id
+from sync.tests.phone import Phone
+
+ACTORS = ("no token", "another clinic", "unshared", "shared", "admin", "deactivated")
+
+# The status for each of ACTORS. The path and the body name records of the admin's clinic.
+# The actor "another clinic" is an admin too, so a 2xx there concerns its own clinic.
+PROTECTED_ENDPOINTS = {
+    "GET clinic": (401, 200, 200, 200, 200, 401),
+    "GET sync/catalog": (401, 200, 200, 200, 200, 401),
+    "GET sync/changes": (401, 200, 200, 200, 200, 401),
+    "GET sync/log": (401, 200, 200, 200, 200, 401),
+    "POST sync/ops": (401, 200, 200, 200, 200, 401),
+    "POST media": (401, 404, 404, 200, 200, 401),
+    "GET media/<uuid:key>": (401, 404, 404, 200, 200, 401),
+    "DELETE media/<uuid:key>": (401, 404, 404, 204, 204, 401),
+    "POST auth/change-password": (401, 204, 204, 204, 204, 401),
+    "GET team": (401, 200, 403, 403, 200, 401),
+    "POST team/transfer": (401, 400, 403, 403, 200, 401),
+    "PATCH team/members/<uuid:member_id>": (401, 404, 403, 403, 200, 401),
+    "DELETE team/members/<uuid:member_id>/sessions": (401, 404, 403, 403, 204, 401),
+    "POST team/invitations": (401, 201, 403, 403, 201, 401),
+    "DELETE team/invitations/<uuid:invitation_id>": (401, 404, 403, 403, 204, 401),
+    "POST team/invitations/<uuid:invitation_id>/resend": (401, 404, 403, 403, 200, 401),
+}
+
+# The status of an empty request, which is the same with any token and with none.
+PUBLIC_ENDPOINTS = {
+    "GET health": 204,
+    "POST auth/login": 400,
+    "POST auth/refresh": 400,
+    "POST auth/logout": 400,
+    "POST auth/forgot": 400,
+    "POST auth/reset": 400,
+    "POST auth/accept-invitation": 400,
+}
+
+
+def list_endpoints(patterns, prefix=""):
+    for pattern in patterns:
+        route = f"{prefix}{pattern.pattern}"
+        if isinstance(pattern, URLResolver):
+            yield from list_endpoints(pattern.url_patterns, route)
+            continue
+        methods = set(pattern.callback.view_class().allowed_methods) - {"HEAD", "OPTIONS"}
+        yield from (f"{method} {route}" for method in methods)
+
+
+@pytest.fixture
+def clients(anonymous_client, foreign_phone, colleague_phone, admin_phone, phone, clinic, farmer):
+    shared_phone, deactivated_phone = (Phone(MemberFactory(clinic=clinic)) for _ in range(2))
+    phone.share(farmer, shared_phone)
+    phone.share(farmer, deactivated_phone)
+    Member.objects.filter(id=deactivated_phone.member_id).update(active=False)
+    phones = (foreign_phone, colleague_phone, shared_phone, admin_phone, deactivated_phone)
+    return dict(zip(ACTORS, [anonymous_client, *(each.client for each in phones)], strict=True))
+
+
+@pytest.fixture
+def send_request(admin_phone, phone, visit):
+    """Return a function that sends a valid request to an endpoint."""
+    invitation = admin_phone.client.post(
+        "/team/invitations", {"name": "A", "email": "a@example.com"}
+    )
+    path_values = {
+        "key": phone.upload_photo(visit),
+        "member_id": phone.member_id,
+        "invitation_id": invitation.json()["id"],
+    }
+    image = SimpleUploadedFile("photo.jpg", build_image())
+    json_bodies = {
+        "POST sync/ops": {"ops": []},
+        "POST auth/change-password": {"currentPassword": PASSWORD, "newPassword": "guava-season"},
+        "POST team/transfer": {
+            "fromMemberId": phone.member_id,
+            "toMemberId": admin_phone.member_id,
+        },
+        "PATCH team/members/<uuid:member_id>": {"role": "admin"},
+        "POST team/invitations": {"name": "B", "email": "b@example.com"},
+    }
+    multipart_bodies = {"POST media": {"id": create_id(), "visitId": visit["id"], "file": image}}
+
+    def send(client, endpoint):
+        method, route = endpoint.split()
+        path = "/" + re.sub(r"<uuid:(\w+)>", lambda match: path_values[match.group(1)], route)
+        if endpoint in multipart_bodies:
+            return client.post(path, multipart_bodies[endpoint], format="multipart")
+        return getattr(client, method.lower())(path, json_bodies.get(endpoint))
+
+    return send
+
+
+def test_tables_cover_every_endpoint():
+    endpoints = set(list_endpoints(get_resolver().url_patterns))
+
+    assert endpoints == PROTECTED_ENDPOINTS.keys() | PUBLIC_ENDPOINTS.keys()
+
+
+@pytest.mark.parametrize("actor", ACTORS)
+@pytest.mark.parametrize("endpoint", PROTECTED_ENDPOINTS)
+def test_protected_endpoint(clients, send_request, endpoint, actor):
+    response = send_request(clients[actor], endpoint)
+
+    assert response.status_code == PROTECTED_ENDPOINTS[endpoint][ACTORS.index(actor)]
+
+
+@pytest.mark.parametrize("endpoint", PUBLIC_ENDPOINTS)
+def test_public_endpoint(clients, send_request, endpoint):
+    statuses = {send_request(client, endpoint).status_code for client in clients.values()}
+
+    assert statuses == {PUBLIC_ENDPOINTS[endpoint]}
+
+
+def test_only_an_admin_uploads_a_logo(phone, admin_phone):
+    responses = [each.upload(purpose="logo") for each in (phone, admin_phone)]
+
+    assert [response.status_code for response in responses] == [403, 200]
+
+
+@pytest.mark.parametrize(
+    ("method", "expected"),
+    [("get", (401, 404, 200, 200, 200, 401)), ("delete", (401, 404, 403, 403, 204, 401))],
+)
+def test_logo_access(clients, admin_phone, method, expected):
+    path = f"/media/{admin_phone.upload(purpose='logo').json()['key']}"
+
+    statuses = tuple(getattr(client, method)(path).status_code for client in clients.values())
+
+    assert statuses == expected
