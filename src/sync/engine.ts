@@ -57,7 +57,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let closeSocket: Unsubscribe | null = null;
   let isStarted = false;
   let isForeground = true;
-  let isRequeueNeeded = false;
+  let isFlushRequested = false;
   /** Epoch milliseconds. Null until the cache is filled after a launch or a refresh. */
   let cacheFillTime: number | null = null;
 
@@ -103,15 +103,20 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function push(): Promise<number | null> {
-    if (isRequeueNeeded && runtime.canSend()) {
-      isRequeueNeeded = false;
-      await requeueFailedEntries(context);
-      mediaTask.request();
+    let isPullNeeded = isFlushRequested;
+    try {
+      if (isFlushRequested) {
+        isFlushRequested = false;
+        await requeueFailedEntries(context);
+        mediaTask.request();
+      }
+      return await pushOps(runtime, () => {
+        isPullNeeded = true;
+        handleQueueChange();
+      });
+    } finally {
+      if (isPullNeeded) pullTask.request();
     }
-    return pushOps(runtime, () => {
-      handleQueueChange();
-      pullTask.request();
-    });
   }
 
   function getCacheDelayMs(): number {
@@ -159,13 +164,12 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     mediaTask.request();
   }
 
+  /** Requeues what failed, pushes, then pulls. */
   async function flush(): Promise<void> {
-    isRequeueNeeded = true;
+    isFlushRequested = true;
     summaryTask.request();
     pushTask.request();
-    // A push that stores a reply requests the pull itself.
     await pushTask.waitUntilIdle();
-    pullTask.request();
     await pullTask.waitUntilIdle();
     summaryTask.request();
     await summaryTask.waitUntilIdle();
