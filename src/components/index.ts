@@ -32,6 +32,7 @@ export { formatFieldMessage } from './form/fieldMessage';
 export { PickerField } from './form/PickerField';
 export { SelectBox } from './form/SelectBox';
 export { TextField } from './form/TextField';
+export { useField } from './form/useField';
 export { Illustration } from './illustrations/Illustration';
 export { OrchardScene } from './illustrations/OrchardScene';
 export { Footer } from './layout/Footer';
