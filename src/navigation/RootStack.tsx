@@ -1,6 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import { ConsultancyDetailScreen } from '@/features/consultancies/ConsultancyDetailScreen';
+import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormScreen';
+import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
+import { FarmerFormScreen } from '@/features/farmers/FarmerFormScreen';
+import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
+
 import { stackOptions } from './options';
 import type { RootRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -11,6 +17,11 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="FarmerDetail" component={FarmerDetailScreen} />
+      <Stack.Screen name="FarmerForm" component={FarmerFormScreen} />
+      <Stack.Screen name="CycleForm" component={CycleFormScreen} />
+      <Stack.Screen name="ConsultancyDetail" component={ConsultancyDetailScreen} />
+      <Stack.Screen name="ConsultancyForm" component={ConsultancyFormScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FarmersScreen } from '@/features/farmers/FarmersScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
 
 import type { TabRoutes } from './routes';
@@ -29,6 +30,7 @@ export function Tabs(): ReactElement {
         tabBarIcon: TAB_ICONS[route.name],
       })}
     >
+      <Tab.Screen name="Farmers" component={FarmersScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

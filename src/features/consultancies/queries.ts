@@ -2,12 +2,16 @@ import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
+import { findRecord } from '@/database/rows';
+import { bills } from '@/database/tables/bills';
 import { consultancies } from '@/database/tables/consultancies';
 import { seasonCycles } from '@/database/tables/seasonCycles';
 import { visits } from '@/database/tables/visits';
 import type { DatabaseReader, MemberContext } from '@/database/types';
 import { getVisitAllowance, type VisitAllowance } from '@/domain/consultancies';
 import { groupBy } from '@/domain/groupBy';
+import { sumAmounts } from '@/domain/money';
+import type { Farmer, MinorUnits } from '@/domain/records';
 
 export interface ConsultancySummary {
   consultancy: RecordRow<'consultancy'>;
@@ -89,4 +93,41 @@ export async function getDefaultConsultancyId(
     .from(consultancies)
     .where(and(eq(consultancies.farmerId, farmerId), eq(consultancies.status, 'active')));
   return first && !second ? first.id : null;
+}
+
+export interface ConsultancyDetail extends ConsultancySummary {
+  farmer: Farmer;
+  counts: { visits: number; bills: number };
+  /** The sums over the linked bills that are not cancelled. */
+  billedAmount: MinorUnits;
+  paidAmount: MinorUnits;
+  unbilledAmount: MinorUnits;
+}
+
+export async function getConsultancyDetail(
+  context: MemberContext,
+  { consultancyId }: { consultancyId: string },
+): Promise<ConsultancyDetail | null> {
+  const { database } = context;
+  const summary = await getConsultancySummary(context, { consultancyId });
+  const farmer = summary && (await findRecord(database, 'farmer', summary.consultancy.farmerId));
+  if (!summary || !farmer) return null;
+
+  const linkedBills = await database
+    .select({ status: bills.status, total: bills.total, paidAmount: bills.paidAmount })
+    .from(bills)
+    .where(eq(bills.consultancyId, consultancyId));
+  const countedBills = linkedBills.filter((bill) => bill.status !== 'cancelled');
+  const billedAmount = sumAmounts(countedBills.map((bill) => bill.total));
+  return {
+    ...summary,
+    farmer,
+    counts: {
+      visits: await database.$count(visits, eq(visits.consultancyId, consultancyId)),
+      bills: linkedBills.length,
+    },
+    billedAmount,
+    paidAmount: sumAmounts(countedBills.map((bill) => bill.paidAmount)),
+    unbilledAmount: Math.max(summary.consultancy.fee - billedAmount, 0),
+  };
 }

@@ -1,11 +1,14 @@
 import { and, count, eq } from 'drizzle-orm';
 
-import { matchesSearch } from '@/database/conditions';
+import { isAnyOf, matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { findRecord } from '@/database/rows';
+import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
 import type { MemberContext } from '@/database/types';
+import { getOutstandingBalance } from '@/domain/bills';
 import { groupBy } from '@/domain/groupBy';
+import type { MinorUnits } from '@/domain/records';
 import { getActiveCycle, listActiveCycles, type CycleRow } from '@/features/seasons/queries';
 
 export type FarmerRow = RecordRow<'farmer'>;
@@ -61,4 +64,31 @@ export async function countFarmers(
     activeCount: rows.find((row) => !row.isArchived)?.farmerCount ?? 0,
     archivedCount: rows.find((row) => row.isArchived)?.farmerCount ?? 0,
   };
+}
+
+export async function hasAnyFarmer(context: MemberContext): Promise<boolean> {
+  const rows = await context.database.select({ id: farmers.id }).from(farmers).limit(1);
+  return rows.length > 0;
+}
+
+export interface FarmerListItem extends FarmerSummary {
+  balance: MinorUnits;
+}
+
+export async function listFarmers(
+  context: MemberContext,
+  search: FarmerSearch,
+): Promise<FarmerListItem[]> {
+  const summaries = await searchFarmers(context, search);
+  const farmerIds = summaries.map(({ farmer }) => farmer.id);
+  const { farmerId, status, total, paidAmount } = bills;
+  const farmerBills = await context.database
+    .select({ farmerId, status, total, paidAmount })
+    .from(bills)
+    .where(isAnyOf(farmerId, farmerIds));
+  const billsByFarmer = groupBy(farmerBills, (bill) => bill.farmerId);
+  return summaries.map((summary) => ({
+    ...summary,
+    balance: getOutstandingBalance(billsByFarmer.get(summary.farmer.id) ?? []),
+  }));
 }

@@ -2,8 +2,10 @@ import { and, asc, desc, eq } from 'drizzle-orm';
 
 import { isAnyOf } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
+import { findRecord } from '@/database/rows';
 import { seasonCycles } from '@/database/tables/seasonCycles';
 import type { DatabaseReader, MemberContext } from '@/database/types';
+import type { Farmer } from '@/domain/records';
 
 export type CycleRow = RecordRow<'seasonCycle'>;
 
@@ -41,4 +43,21 @@ export function listCycles(
       desc(seasonCycles.defoliationDate),
       asc(seasonCycles.id),
     );
+}
+
+export interface CycleFormSource {
+  farmer: Farmer;
+  editedCycle: CycleRow | null;
+  latestCycle: CycleRow | null;
+}
+
+export async function getCycleFormSource(
+  context: MemberContext,
+  { farmerId, cycleId }: { farmerId: string; cycleId?: string },
+): Promise<CycleFormSource | null> {
+  const farmer = await findRecord(context.database, 'farmer', farmerId);
+  const cycles = await listCycles(context, { farmerId });
+  const editedCycle = cycles.find((cycle) => cycle.id === cycleId) ?? null;
+  if (farmer === null || (cycleId && editedCycle === null)) return null;
+  return { farmer, editedCycle, latestCycle: cycles[0] ?? null };
 }

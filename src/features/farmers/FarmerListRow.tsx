@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, DayTag, ListRow, SyncTag, Text } from '@/components';
+import { getFarmerDisplayName } from '@/domain/farmers';
+import { getDayNumber } from '@/domain/seasons';
+import { joinParts } from '@/domain/text';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+
+import type { FarmerListItem } from './listQueries';
+
+export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const navigation = useNavigation();
+  const title = getFarmerDisplayName(farmer);
+  const subtitle = joinParts([
+    farmer.village,
+    farmer.crop,
+    farmer.areaAcres && format.formatArea(farmer.areaAcres),
+  ]);
+  const dayNumber = activeCycle && getDayNumber(activeCycle, today);
+  const dueText = balance > 0 ? t('farmers.due', { amount: format.formatShortMoney(balance) }) : '';
+  const accessibilityLabel = joinParts([
+    title,
+    subtitle,
+    dayNumber !== null && format.formatDayNumber(dayNumber),
+    dueText,
+    farmer.syncStatus === 'pending' && t('common.pending'),
+    farmer.syncStatus === 'failed' && t('common.syncFailed'),
+  ]);
+
+  return (
+    <ListRow
+      leading={<Avatar name={farmer.name} />}
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={accessibilityLabel}
+      trailing={
+        <>
+          <SyncTag status={farmer.syncStatus} />
+          {dayNumber !== null && <DayTag dayNumber={dayNumber} />}
+          {dueText ? (
+            <Text variant="label" className="text-right">
+              {dueText}
+            </Text>
+          ) : null}
+        </>
+      }
+      onPress={() => navigation.navigate('FarmerDetail', { farmerId: farmer.id })}
+    />
+  );
+}

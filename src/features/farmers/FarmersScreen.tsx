@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ActionSheet,
+  EmptyState,
+  FilterChips,
+  FloatingButton,
+  IconButton,
+  PagedList,
+  SearchField,
+  Skeleton,
+  TabScreen,
+} from '@/components';
+import type { TabScreenProps } from '@/navigation/routes';
+import { useIsAdmin, useSyncEngine, useSyncState } from '@/session/hooks';
+import { useLocalQuery, usePagedQuery } from '@/store/useLocalQuery';
+
+import { FarmerListRow } from './FarmerListRow';
+import { countFarmers, hasAnyFarmer, listFarmers } from './listQueries';
+
+export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  const engine = useSyncEngine();
+  const isFirstSync = useSyncState((state) => state.isFirstSync && state.isSyncing);
+  const [searchText, setSearchText] = useState('');
+  const [isArchived, setIsArchived] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const farmers = usePagedQuery(listFarmers, { searchText, isArchived });
+  const { data: counts } = useLocalQuery(countFarmers, { searchText }, { keepsPreviousData: true });
+  const { data: hasFarmers } = useLocalQuery(hasAnyFarmer);
+
+  const newFarmerAction = {
+    label: t('farmers.new'),
+    icon: 'plus',
+    onPress() {
+      // The new farmer must be in the list when the form returns to it.
+      setSearchText('');
+      setIsArchived(false);
+      navigation.navigate('FarmerForm', {});
+    },
+  } as const;
+  const importAction = {
+    label: t('farmers.import'),
+    onPress: () => navigation.navigate('Import', { kind: 'farmers' }),
+  };
+
+  function renderEmptyState(): ReactElement {
+    if (isFirstSync || hasFarmers === undefined) return <Skeleton shape="rows" />;
+    if (!hasFarmers) {
+      return (
+        <EmptyState
+          illustration="farmers"
+          title={t('farmers.empty.title')}
+          message={t('farmers.empty.message')}
+          action={newFarmerAction}
+          secondaryAction={isAdmin ? importAction : undefined}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        illustration="farmers"
+        title={t(isArchived ? 'farmers.empty.noArchived' : 'farmers.empty.noActive')}
+        message={t(isArchived ? 'farmers.empty.noArchivedHint' : 'farmers.empty.noActiveHint')}
+      />
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('farmers.title')}
+      headerRight={
+        hasFarmers && (
+          <IconButton
+            icon="dots-vertical"
+            accessibilityLabel={t('common.moreActions')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+    >
+      {hasFarmers && (
+        <View className="gap-2 px-gutter pb-1">
+          <SearchField
+            placeholder={t('farmers.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <FilterChips
+            accessibilityLabel={t('common.filter')}
+            options={[
+              { value: false, label: t('farmers.active'), count: counts?.activeCount },
+              { value: true, label: t('farmers.archived'), count: counts?.archivedCount },
+            ]}
+            value={isArchived}
+            onChange={setIsArchived}
+          />
+        </View>
+      )}
+      <PagedList
+        query={farmers}
+        searchText={hasFarmers ? searchText : ''}
+        getKey={(item) => item.farmer.id}
+        renderItem={(item) => <FarmerListRow {...item} />}
+        empty={renderEmptyState()}
+        onRefresh={engine.syncNow}
+        hasFloatingButton
+      />
+      {hasFarmers && <FloatingButton {...newFarmerAction} />}
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('farmers.title')}
+        actions={[
+          isAdmin && { ...importAction, icon: 'tray-arrow-down' },
+          {
+            label: t('farmers.export'),
+            icon: 'tray-arrow-up',
+            onPress: () => navigation.navigate('Export'),
+          },
+        ]}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  QueryState,
+  SwitchRow,
+  Text,
+  useConfirm,
+  useToast,
+} from '@/components';
+import { getFarmerDisplayName } from '@/domain/farmers';
+import type { Farmer, Member } from '@/domain/records';
+import { useMemberContext } from '@/session/hooks';
+import { useLocalQuery } from '@/store/useLocalQuery';
+
+import { listMemberAccess, type MemberAccess } from './detailQueries';
+import { canManageFarmer, setFarmerShared } from './sharing';
+
+interface ShareFarmerSheetProps {
+  farmer: Farmer;
+  onClose: () => void;
+}
+
+export function ShareFarmerSheet({ farmer, onClose }: ShareFarmerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useMemberContext();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const query = useLocalQuery(listMemberAccess, { farmerId: farmer.id });
+
+  async function changeAccess(member: Member, isShared: boolean): Promise<void> {
+    const names = { member: member.name, farmer: getFarmerDisplayName(farmer) };
+    if (!isShared) {
+      const isConfirmed = await confirm({
+        title: t('farmers.sharing.unshareTitle', names),
+        message: t('farmers.sharing.unshareMessage', names),
+        confirmLabel: t('farmers.sharing.unshare'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await setFarmerShared(context, { farmerId: farmer.id, memberId: member.id, isShared });
+    showToast(t(isShared ? 'farmers.sharing.shared' : 'farmers.sharing.unshared', names));
+  }
+
+  function describeAccess({ member, isShared }: MemberAccess): string {
+    if (member.id === farmer.createdBy) return t('farmers.sharing.creator');
+    if (member.role === 'admin') return t('farmers.sharing.admin');
+    return t(isShared ? 'farmers.sharing.hasAccess' : 'farmers.sharing.noAccess');
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      onClose={onClose}
+      title={t('farmers.sharing.title')}
+      subtitle={t('farmers.sharing.explanation')}
+      footer={<Button className="flex-1" label={t('common.done')} onPress={onClose} />}
+    >
+      <QueryState query={query} skeleton="rows">
+        {(accessList) => (
+          <View>
+            {accessList.map((access) => (
+              <SwitchRow
+                key={access.member.id}
+                label={access.member.name}
+                description={describeAccess(access)}
+                value={access.isShared || canManageFarmer(access.member, farmer)}
+                isDisabled={canManageFarmer(access.member, farmer)}
+                onChange={(isShared) => changeAccess(access.member, isShared)}
+              />
+            ))}
+            {accessList.every(({ member }) => canManageFarmer(member, farmer)) && (
+              <Text variant="secondary" className="pt-2">
+                {t('farmers.sharing.noColleagues')}
+              </Text>
+            )}
+          </View>
+        )}
+      </QueryState>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Button, FormScreen, ListRow, useConfirm, useToast } from '@/components';
+import { getFarmerDisplayName } from '@/domain/farmers';
+import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
+import { useDraftForm } from '@/forms/useDraftForm';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useMemberContext } from '@/session/hooks';
+import { useLocalQuery } from '@/store/useLocalQuery';
+
+import { saveCycle } from './commands';
+import { CycleFields } from './CycleFields';
+import {
+  cycleSchema,
+  getNewCycleValues,
+  getStoredCycleValues,
+  type CycleInput,
+} from './cycleSchema';
+import { getCycleFormSource, listActiveCycles, type CycleFormSource } from './queries';
+
+interface CycleFormProps {
+  title: string;
+  source: CycleFormSource;
+  isRemoved: boolean;
+}
+
+function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useMemberContext();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { farmer, editedCycle, latestCycle } = source;
+  const [defaultValues] = useState(() =>
+    editedCycle
+      ? getStoredCycleValues(editedCycle)
+      : getNewCycleValues(context.services.createId(), farmer, latestCycle),
+  );
+  const { form, handleSave } = useDraftForm({ schema: cycleSchema, defaultValues });
+
+  async function confirmActivation(input: CycleInput): Promise<boolean> {
+    const activeCycles = await listActiveCycles(context.database, [input.farmerId]);
+    const previousCycle = activeCycles.find((cycle) => cycle.id !== input.id);
+    if (!previousCycle) return true;
+    return confirm({
+      title: t('seasons.activate.title', { label: previousCycle.label }),
+      message: t('seasons.activate.message', { label: input.label }),
+      confirmLabel: t('seasons.activate.confirm'),
+    });
+  }
+
+  async function submitCycle(input: CycleInput): Promise<void> {
+    if (input.status === 'active' && !(await confirmActivation(input))) return;
+    if ((await saveCycle(context, input)) === 'removed') {
+      showToast(t('errors.recordRemoved'), 'danger');
+      return;
+    }
+    showToast(t('seasons.form.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      footer={
+        <Button className="flex-1" label={t('common.save')} onPress={handleSave(submitCycle)} />
+      }
+    >
+      {isRemoved && <RemovedRecordBanner />}
+      <ListRow
+        leading={<Avatar name={farmer.name} />}
+        title={getFarmerDisplayName(farmer)}
+        subtitle={farmer.village}
+      />
+      <CycleFields control={form.control} />
+    </FormScreen>
+  );
+}
+
+export function CycleFormScreen({ route }: RootScreenProps<'CycleForm'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(getCycleFormSource, route.params);
+  const title = t(route.params.cycleId ? 'seasons.edit' : 'seasons.new');
+  return (
+    <FormLoader title={title} query={query}>
+      {(source, isRemoved) => <CycleForm title={title} source={source} isRemoved={isRemoved} />}
+    </FormLoader>
+  );
+}
