@@ -88,11 +88,14 @@ export async function upsertRows(
 ): Promise<void> {
   if (records.length === 0) return;
   const { table, derivedColumns } = getDefinition(entity);
-  const names = Object.keys(getTableColumns(table));
+  const columns = getTableColumns(table);
+  const names = Object.keys(columns);
 
   const valueGetters = names.map((name): ((record: AnyRecord) => unknown) => {
     if (name === 'syncStatus' || name === 'isRejected') return () => syncColumns[name];
-    return derivedColumns?.[name] ?? ((record) => record[name]);
+    // A server copy that was stored before a migration lacks the fields that it added.
+    const defaultValue: unknown = columns[name]?.default;
+    return derivedColumns?.[name] ?? ((record) => (name in record ? record[name] : defaultValue));
   });
   const rows = records.map((record) =>
     valueGetters.map((getValue) => getValue(record as AnyRecord)),
@@ -104,10 +107,12 @@ export async function upsertRows(
     .filter((name) => name !== 'id')
     .map((name) => `"${name}" = excluded."${name}"`)
     .join(', ');
-  // SQLite's parser needs a WHERE clause between FROM and ON CONFLICT.
+  // OFFSET stops SQLite from flattening the subquery, which would parse each row once per column.
+  // The parser needs a WHERE clause between FROM and ON CONFLICT.
+  const parsedRows = sql`select jsonb(value) as value from json_each(${JSON.stringify(rows)}) limit -1 offset 0`;
   await transaction.run(
     sql`insert into ${table} (${sql.raw(columnList)})
-        select ${sql.raw(valueList)} from json_each(${JSON.stringify(rows)}) where true
+        select ${sql.raw(valueList)} from (${parsedRows}) where true
         on conflict (id) do update set ${sql.raw(assignments)}`,
   );
   await updateAffectedBills(transaction, entity, records);

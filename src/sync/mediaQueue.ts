@@ -6,7 +6,7 @@ import type { DatabaseReader } from '@/database/types';
 import { deleteMediaAfterCommit } from './mediaFiles';
 import { getCurrentInstant, type WriteScope } from './scope';
 
-export type NewTransfer = Omit<typeof mediaTransfers.$inferInsert, 'queuedAt'>;
+type NewTransfer = Omit<typeof mediaTransfers.$inferInsert, 'queuedAt'>;
 
 export function listVisitTransfers(
   reader: DatabaseReader,

@@ -15,7 +15,7 @@ export const PARENT_MISSING = 'parent_missing';
 /** The phone's code for synced work that a restored server no longer has. */
 export const LOST_IN_RESTORE = 'lost_in_restore';
 
-export type NewOp = typeof syncOps.$inferInsert;
+type NewOp = typeof syncOps.$inferInsert;
 
 export function isOpOf({ entity, entityId }: RecordReference): SQL | undefined {
   return and(eq(syncOps.entityId, entityId), eq(syncOps.entity, entity));
