@@ -1,0 +1,118 @@
+import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+
+import { containsText, matchesSearch } from '@/database/conditions';
+import type { RecordRow } from '@/database/entities';
+import { bills } from '@/database/tables/bills';
+import { farmers } from '@/database/tables/farmers';
+import type { DatabaseReader, MemberContext } from '@/database/types';
+import { compareBillsByAge } from '@/domain/dues';
+import type { CalendarDate, Farmer, MinorUnits } from '@/domain/records';
+
+import { countBills, isOpen, isOverdue, sumBalances } from './conditions';
+
+export const BILL_FILTERS = ['all', 'paid', 'unpaid', 'overdue', 'partial'] as const;
+export type BillFilter = (typeof BILL_FILTERS)[number];
+export type BillRow = RecordRow<'bill'>;
+
+export interface BillListItem {
+  bill: BillRow;
+  farmer: Pick<Farmer, 'name' | 'plotName'>;
+}
+
+export interface OutstandingSummary {
+  balance: MinorUnits;
+  overdueBalance: MinorUnits;
+  overdueCount: number;
+}
+
+interface BillSearch {
+  searchText: string;
+  today: CalendarDate;
+}
+
+function matchesFilter(filter: BillFilter, today: CalendarDate): SQL | undefined {
+  if (filter === 'all') return undefined;
+  return filter === 'overdue' ? isOverdue(today) : eq(bills.status, filter);
+}
+
+function matchesBillSearch(searchText: string): SQL | undefined {
+  const text = searchText.trim();
+  if (text === '') return undefined;
+  return or(
+    containsText(bills.number, text),
+    containsText(bills.draftNumber, text),
+    matchesSearch(text, farmers.searchText),
+  );
+}
+
+/** Latest first. Within one date, drafts lead, and "GV-10" comes before "GV-9". */
+export function listBills(
+  context: MemberContext,
+  { filter, searchText, today, limit }: BillSearch & { filter: BillFilter; limit: number },
+): Promise<BillListItem[]> {
+  return context.database
+    .select({ bill: bills, farmer: { name: farmers.name, plotName: farmers.plotName } })
+    .from(bills)
+    .innerJoin(farmers, eq(farmers.id, bills.farmerId))
+    .where(and(matchesFilter(filter, today), matchesBillSearch(searchText)))
+    .orderBy(
+      desc(bills.issueDate),
+      desc(eq(bills.number, bills.draftNumber)),
+      desc(sql`length(${bills.number})`),
+      desc(bills.number),
+    )
+    .limit(limit);
+}
+
+export async function countBillsByFilter(
+  context: MemberContext,
+  { searchText, today }: BillSearch,
+): Promise<Record<BillFilter, number>> {
+  const [counts] = await context.database
+    .select({
+      all: count(),
+      paid: countBills(eq(bills.status, 'paid')),
+      unpaid: countBills(eq(bills.status, 'unpaid')),
+      overdue: countBills(isOverdue(today)),
+      partial: countBills(eq(bills.status, 'partial')),
+    })
+    .from(bills)
+    .innerJoin(farmers, eq(farmers.id, bills.farmerId))
+    .where(matchesBillSearch(searchText));
+  return counts ?? { all: 0, paid: 0, unpaid: 0, overdue: 0, partial: 0 };
+}
+
+export async function hasAnyBill(context: MemberContext): Promise<boolean> {
+  const rows = await context.database
+    .select({ id: bills.id })
+    .from(bills)
+    .innerJoin(farmers, eq(farmers.id, bills.farmerId))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Covers bills of any date: one farmer's, or without `farmerId` all that the member sees. */
+export async function getOutstandingSummary(
+  context: MemberContext,
+  { today, farmerId }: { today: CalendarDate; farmerId?: string },
+): Promise<OutstandingSummary> {
+  const [summary] = await context.database
+    .select({
+      balance: sumBalances(),
+      overdueBalance: sumBalances(isOverdue(today)),
+      overdueCount: countBills(isOverdue(today)),
+    })
+    .from(bills)
+    .innerJoin(farmers, eq(farmers.id, bills.farmerId))
+    .where(farmerId === undefined ? isOpen() : eq(bills.farmerId, farmerId));
+  return summary ?? { balance: 0, overdueBalance: 0, overdueCount: 0 };
+}
+
+/** Oldest first. */
+export async function listOpenBills(reader: DatabaseReader, farmerId: string): Promise<BillRow[]> {
+  const rows = await reader
+    .select()
+    .from(bills)
+    .where(and(eq(bills.farmerId, farmerId), isOpen()));
+  return rows.sort(compareBillsByAge);
+}
