@@ -1,7 +1,9 @@
 """Production settings with real processes, Redis and SMTP. These tests need REDIS_URL."""
 
 import re
+from concurrent.futures import ThreadPoolExecutor
 
+from django.db import connection
 from django.utils import timezone
 
 from accounts.sessions import start_session
@@ -73,6 +75,25 @@ def test_processes_share_the_throttle_counts(deployment):
     response = second_api.send("POST", "/auth/forgot", {"email": ADMIN_EMAIL})
 
     assert response.status_code == 429
+
+
+def test_requests_succeed_after_postgresql_drops_every_pooled_connection(deployment, admin):
+    api = deployment.start_api()
+    access_token = start_session(admin).access_token
+
+    def get_team_status(_index=0):
+        return api.send("GET", "/team", access_token=access_token).status_code
+
+    with ThreadPoolExecutor(20) as executor:
+        assert set(executor.map(get_team_status, range(100))) == {200}
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND pid <> pg_backend_pid() "
+            "AND backend_type = 'client backend'"
+        )
+
+    assert get_team_status() == 200
 
 
 def test_a_write_succeeds_during_a_redis_outage(deployment, admin, consultant):

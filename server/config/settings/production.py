@@ -25,11 +25,13 @@ if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
 
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"]["ENGINE"] = "common.postgresql"
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # Caps the reconnection backoff, which otherwise delays recovery by minutes after an outage.
+    "reconnect_timeout": 10,
 }
 
 vars().update(env.email("EMAIL_URL"))
