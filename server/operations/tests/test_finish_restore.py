@@ -41,6 +41,11 @@ def test_a_bill_number_is_never_lowered():
     assert get_next_bill_no(clinic) == 7
 
 
+def test_a_malformed_next_bill_no_is_refused():
+    with pytest.raises(CommandError, match="expected CLINIC_ID=NUMBER"):
+        call_command("finish_restore", "--next-bill-no=412")
+
+
 def test_an_unknown_clinic_is_refused():
     with pytest.raises(CommandError, match="no clinic has the id"):
         call_command("finish_restore", f"--next-bill-no={uuid4()}=3")

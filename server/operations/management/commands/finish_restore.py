@@ -1,4 +1,4 @@
-from argparse import ArgumentParser
+from argparse import ArgumentParser, ArgumentTypeError
 from uuid import UUID, uuid4
 
 from django.core.management import BaseCommand, CommandError, call_command
@@ -13,8 +13,11 @@ from common.fields import MAX_COUNT
 
 
 def parse_next_bill_no(argument: str) -> tuple[UUID, int]:
-    clinic_id, number = argument.split("=")
-    return UUID(clinic_id), int(number)
+    clinic_id, _, number = argument.partition("=")
+    try:
+        return UUID(clinic_id), int(number)
+    except ValueError as error:
+        raise ArgumentTypeError(f"expected CLINIC_ID=NUMBER, got {argument!r}") from error
 
 
 class Command(BaseCommand):
