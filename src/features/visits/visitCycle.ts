@@ -1,0 +1,50 @@
+import { and, asc, eq } from 'drizzle-orm';
+
+import { findRecord } from '@/database/rows';
+import { seasonCycles } from '@/database/tables/seasonCycles';
+import type { DatabaseReader, MemberContext } from '@/database/types';
+import type { CalendarDate, SeasonCycle, Visit } from '@/domain/records';
+import { listActiveCycles } from '@/features/seasons/queries';
+
+/** Returns the active cycle, or between seasons the first planned one. */
+async function findCurrentCycle(
+  reader: DatabaseReader,
+  farmerId: string,
+): Promise<SeasonCycle | null> {
+  const [activeCycle] = await listActiveCycles(reader, [farmerId]);
+  if (activeCycle) return activeCycle;
+  const [plannedCycle] = await reader
+    .select()
+    .from(seasonCycles)
+    .where(and(eq(seasonCycles.farmerId, farmerId), eq(seasonCycles.status, 'planned')))
+    .orderBy(asc(seasonCycles.defoliationDate));
+  return plannedCycle ?? null;
+}
+
+/**
+ * A stored visit keeps its cycle, so that its day numbers survive later seasons. Only a planned
+ * visit, or one without a cycle, joins a cycle that has started by `visitDate`.
+ */
+export async function resolveCycleId(
+  reader: DatabaseReader,
+  { farmerId, visitDate }: { farmerId: string; visitDate: CalendarDate },
+  storedVisit: Visit | null,
+): Promise<string | null> {
+  const currentCycle = await findCurrentCycle(reader, farmerId);
+  if (storedVisit?.farmerId !== farmerId) return currentCycle?.id ?? null;
+  const canChangeCycle = storedVisit.status === 'planned' || storedVisit.cycleId === null;
+  const hasStarted = currentCycle !== null && currentCycle.defoliationDate <= visitDate;
+  return canChangeCycle && hasStarted ? currentCycle.id : storedVisit.cycleId;
+}
+
+/** Returns the cycle that saving the form would store. */
+export async function getVisitCycle(
+  { database }: MemberContext,
+  args: { visitId: string; farmerId: string | null; visitDate: CalendarDate },
+): Promise<SeasonCycle | null> {
+  const { visitId, farmerId, visitDate } = args;
+  if (farmerId === null) return null;
+  const storedVisit = await findRecord(database, 'visit', visitId);
+  const cycleId = await resolveCycleId(database, { farmerId, visitDate }, storedVisit);
+  return cycleId === null ? null : findRecord(database, 'seasonCycle', cycleId);
+}
