@@ -24,6 +24,8 @@ export interface PickerListProps<Option extends PickerOption> {
   options: readonly Option[] | PagedQuery<Option>;
   onSearchChange?: (searchText: string) => void;
   searchPlaceholder?: string;
+  /** For options that have no text to search by, such as dates. */
+  isSearchHidden?: boolean;
   hasAvatars?: boolean;
   empty?: ReactNode;
   /** A button below the list, such as "New farmer". It closes the sheet first. */
@@ -44,6 +46,7 @@ function PickerList<Option extends PickerOption>({
   options,
   onSearchChange,
   searchPlaceholder,
+  isSearchHidden = false,
   hasAvatars,
   empty,
   action,
@@ -63,13 +66,15 @@ function PickerList<Option extends PickerOption>({
 
   return (
     <>
-      <View className="px-gutter pb-1">
-        <SearchField
-          placeholder={searchPlaceholder ?? t('common.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      </View>
+      {!isSearchHidden && (
+        <View className="px-gutter pb-1">
+          <SearchField
+            placeholder={searchPlaceholder ?? t('common.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </View>
+      )}
       <View className="flex-1">
         <PagedList
           query={query}

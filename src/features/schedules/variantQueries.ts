@@ -8,7 +8,10 @@ import { variants } from '@/database/tables/variants';
 import type { DatabaseReader, MemberContext } from '@/database/types';
 import type { VariantPath } from '@/domain/catalog';
 
-export type VariantPathsById = Record<string, VariantPath | undefined>;
+import { listRecentVariantIds } from './historyQueries';
+
+/** Null marks an id that this phone's catalog lacks. Undefined marks one that was not requested. */
+export type VariantPathsById = Record<string, VariantPath | null | undefined>;
 
 const SQLITE_NO_LIMIT = -1;
 
@@ -48,36 +51,28 @@ export async function getVariantPathsById(
   context: MemberContext,
   { variantIds }: { variantIds: string[] },
 ): Promise<VariantPathsById> {
-  return Object.fromEntries(await listVariantPaths(context.database, variantIds));
+  const paths = await listVariantPaths(context.database, variantIds);
+  return Object.fromEntries(variantIds.map((id) => [id, paths.get(id) ?? null]));
 }
 
-export interface VariantSearch {
-  searchText: string;
-  /** These come first, in this order. The rest follow by name. */
-  recentVariantIds: string[];
-  limit: number;
-}
-
-/** Returns only the variants that a new line may use. */
-export function searchAvailableVariants(
+/** Returns the variants that a new line may use: the recently prescribed first, then by name. */
+export async function searchAvailableVariants(
   context: MemberContext,
-  { searchText, recentVariantIds, limit }: VariantSearch,
-): Promise<VariantPath[]> {
+  { searchText, limit }: { searchText: string; limit: number },
+): Promise<{ path: VariantPath; isRecent: boolean }[]> {
+  const recentIds = await listRecentVariantIds(context);
   const levels = [productTypes, products, subProducts, variants];
-  const recencyIndex = sql`nullif(instr(${recentVariantIds.join()}, ${variants.id}), 0)`;
-  return selectVariantPaths(
-    context.database,
-    and(
-      ...levels.map((level) => eq(level.active, true)),
-      matchesSearch(searchText, ...levels.map((level) => level.searchText)),
-    ),
-    [
-      sql`${recencyIndex} nulls last`,
-      sql`${products.name} collate nocase`,
-      sql`${subProducts.name} collate nocase`,
-      sql`${variants.label} collate nocase`,
-      sql`${variants.id}`,
-    ],
-    limit,
+  const condition = and(
+    ...levels.map((level) => eq(level.active, true)),
+    matchesSearch(searchText, ...levels.map((level) => level.searchText)),
   );
+  const order = [
+    sql`nullif(instr(${recentIds.join()}, ${variants.id}), 0) nulls last`,
+    sql`${products.name} collate nocase`,
+    sql`${subProducts.name} collate nocase`,
+    sql`${variants.label} collate nocase`,
+    sql`${variants.id}`,
+  ];
+  const paths = await selectVariantPaths(context.database, condition, order, limit);
+  return paths.map((path) => ({ path, isRecent: recentIds.includes(path.variant.id) }));
 }

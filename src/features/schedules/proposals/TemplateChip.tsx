@@ -1,0 +1,160 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Chip, EmptyState, PickerSheet } from '@/components';
+import { addDays } from '@/domain/dates';
+import { proposeTemplateSchedule } from '@/domain/scheduleShifts';
+import { getDayNumber, isSameCrop } from '@/domain/seasons';
+import { joinParts } from '@/domain/text';
+import { useFormat } from '@/hooks/useFormat';
+import { usePagedQuery } from '@/store/useLocalQuery';
+
+import { searchTemplates, type TemplateRow } from '../templates/queries';
+import type { ScheduleCycle } from '../timeline';
+import { useDayCountField } from '../useDayCountField';
+import { useEntryCountText } from '../useEntryCountText';
+import { ProposalSheet } from './ProposalSheet';
+import type { EditedVisit } from './types';
+
+const DEFAULT_SPAN_DAY_COUNT = 15;
+const MAX_SPAN_DAY_COUNT = 365;
+
+interface TemplatePickerProps {
+  cycle: ScheduleCycle;
+  onSelect: (template: TemplateRow) => void;
+  onClose: () => void;
+}
+
+function TemplatePicker({ cycle, onSelect, onClose }: TemplatePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const formatEntryCounts = useEntryCountText();
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(searchTemplates, {
+    searchText,
+    filter: 'all',
+    preferredCrop: cycle.crop,
+  });
+  const options = query.data?.map((template) => ({
+    template,
+    value: template.id,
+    label: template.name,
+    description: joinParts([
+      template.crop,
+      t(`common.anchorType.${template.anchorType}`),
+      formatEntryCounts(template),
+    ]),
+  }));
+  return (
+    <PickerSheet
+      isOpen
+      title={t('schedules.useTemplate.choose')}
+      searchPlaceholder={t('schedules.templates.search')}
+      options={{ ...query, data: options }}
+      empty={
+        <EmptyState
+          isCompact
+          illustration="calendar"
+          title={t('schedules.templates.emptyTitle')}
+          message={t('schedules.useTemplate.noTemplates')}
+        />
+      }
+      onSearchChange={setSearchText}
+      onSelect={(option) => onSelect(option.template)}
+      onClose={onClose}
+    />
+  );
+}
+
+interface TemplatePreviewProps {
+  visit: EditedVisit;
+  cycle: ScheduleCycle;
+  template: TemplateRow;
+  onClose: () => void;
+}
+
+function TemplatePreview({ visit, cycle, template, onClose }: TemplatePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { dayCount, field } = useDayCountField({
+    label: t('schedules.useTemplate.span'),
+    initialDayCount: DEFAULT_SPAN_DAY_COUNT,
+    min: 1,
+    max: MAX_SPAN_DAY_COUNT,
+  });
+  const startDate = visit.visitDate;
+  const endDate = addDays(startDate, (dayCount ?? 1) - 1);
+
+  const mismatches: string[] = [];
+  if (!isSameCrop(template.crop, cycle.crop)) {
+    mismatches.push(
+      t('schedules.proposal.otherCrop', { sourceCrop: template.crop, crop: cycle.crop }),
+    );
+  }
+  if (template.anchorType !== cycle.anchorType) {
+    mismatches.push(t(`schedules.useTemplate.otherAnchor.${template.anchorType}`));
+  }
+
+  return (
+    <ProposalSheet
+      visit={visit}
+      title={template.name}
+      subtitle={joinParts([
+        format.formatDateRange({ startDate, endDate }),
+        t('schedules.dayRange', {
+          first: getDayNumber(cycle, startDate),
+          last: getDayNumber(cycle, endDate),
+        }),
+      ])}
+      variantIds={template.lines.map((line) => line.variantId)}
+      createProposal={(context) =>
+        dayCount === null ? null : proposeTemplateSchedule(template, cycle, dayCount, context)
+      }
+      mismatches={mismatches}
+      emptyMessage={t('schedules.useTemplate.emptyMessage')}
+      onClose={onClose}
+    >
+      {field}
+    </ProposalSheet>
+  );
+}
+
+export function TemplateChip({ visit }: { visit: EditedVisit }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [template, setTemplate] = useState<TemplateRow | null>(null);
+  const { cycle } = visit;
+  const reason = visit.farmerId === null ? 'noFarmer' : 'noCycle';
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <Chip
+        icon="playlist-check"
+        label={t('schedules.useTemplate.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        isOpen={isOpen && !cycle}
+        title={t('schedules.useTemplate.title')}
+        onClose={closeSheet}
+      >
+        <EmptyState
+          isCompact
+          illustration="calendar"
+          title={t(`schedules.useTemplate.${reason}.title`)}
+          message={t(`schedules.useTemplate.${reason}.message`)}
+        />
+      </BottomSheet>
+      {isOpen && cycle && (
+        <TemplatePicker cycle={cycle} onSelect={setTemplate} onClose={closeSheet} />
+      )}
+      {template && cycle && (
+        <TemplatePreview
+          visit={visit}
+          cycle={cycle}
+          template={template}
+          onClose={() => setTemplate(null)}
+        />
+      )}
+    </>
+  );
+}
