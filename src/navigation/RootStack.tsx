@@ -6,6 +6,8 @@ import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormS
 import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
 import { FarmerFormScreen } from '@/features/farmers/FarmerFormScreen';
 import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
+import { VisitDetailScreen } from '@/features/visits/VisitDetailScreen';
+import { VisitFormScreen } from '@/features/visits/VisitFormScreen';
 
 import { stackOptions } from './options';
 import type { RootRoutes } from './routes';
@@ -22,6 +24,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="CycleForm" component={CycleFormScreen} />
       <Stack.Screen name="ConsultancyDetail" component={ConsultancyDetailScreen} />
       <Stack.Screen name="ConsultancyForm" component={ConsultancyFormScreen} />
+      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="VisitForm" component={VisitFormScreen} />
     </Stack.Navigator>
   );
 }

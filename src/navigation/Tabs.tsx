@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FarmersScreen } from '@/features/farmers/FarmersScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
+import { useCameraRecovery } from '@/features/visits/photos/useCameraRecovery';
 
 import type { TabRoutes } from './routes';
 import { createTabIcon, TabBar } from './TabBar';
@@ -21,6 +22,7 @@ const TAB_ICONS = {
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
+  useCameraRecovery();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

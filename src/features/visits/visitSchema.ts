@@ -2,13 +2,12 @@ import { z } from 'zod';
 
 import { formatFieldMessage } from '@/components/form/fieldMessage';
 import { MAX_LINE_COUNT } from '@/domain/limits';
-import { VISIT_STATUSES, VISIT_TYPES, type PrescriptionLine, type Visit } from '@/domain/records';
+import type { PurchaseInputs } from '@/domain/purchases';
+import { VISIT_STATUSES, VISIT_TYPES, type PrescriptionLine } from '@/domain/records';
 import type { Schedule } from '@/domain/schedule';
 import { createSelectionSchema, dateSchema, notesSchema, quantitySchema } from '@/forms/fields';
 
-export type PurchaseValues = Pick<Visit, 'treatedAreaAcres' | 'treatedTreeCount' | 'waterVolumes'>;
-
-export const EMPTY_PURCHASE: PurchaseValues = {
+export const EMPTY_PURCHASE: PurchaseInputs = {
   treatedAreaAcres: null,
   treatedTreeCount: null,
   waterVolumes: [],
@@ -42,7 +41,7 @@ export const visitSchema = z.object({
   visitType: z.enum(VISIT_TYPES),
   observations: notesSchema,
   schedule: scheduleSchema,
-  purchase: z.custom<PurchaseValues>(),
+  purchase: z.custom<PurchaseInputs>(),
   /** Changes rather than a list, so that a save keeps the photos that another phone added. */
   photos: z.object({ addedKeys: z.array(z.string()), removedKeys: z.array(z.string()) }),
 });

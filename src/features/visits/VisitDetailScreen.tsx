@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, Button, IconButton, QueryState, StackScreen } from '@/components';
+import { getScheduleRange } from '@/domain/schedule';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useLocalQuery } from '@/store/useLocalQuery';
+
+import { useVisitActions } from './detail/useVisitActions';
+import { VisitContent } from './detail/VisitContent';
+import { getVisitDetail, type VisitDetail } from './detailQueries';
+
+function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
+  const { t } = useTranslation();
+  const actions = useVisitActions(detail);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { visit, cycle } = detail;
+  const isPlanned = visit.status === 'planned';
+  // A template counts its days from a cycle.
+  const canSaveAsTemplate = cycle !== null && getScheduleRange(visit) !== null;
+
+  return (
+    <StackScreen
+      title={t('visits.title')}
+      headerRight={
+        <IconButton
+          icon="dots-vertical"
+          accessibilityLabel={t('common.moreActions')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
+      footer={
+        <>
+          <Button
+            variant="outlined"
+            className="min-w-[30%] shrink"
+            {...(isPlanned ? actions.markDone : actions.edit)}
+          />
+          <Button className="flex-1" {...(isPlanned ? actions.start : actions.sharePdf)} />
+        </>
+      }
+    >
+      <VisitContent detail={detail} actions={actions} />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('visits.title')}
+        actions={[
+          isPlanned && actions.edit,
+          isPlanned && actions.sharePdf,
+          actions.planNext,
+          canSaveAsTemplate && actions.saveAsTemplate,
+          visit.status !== 'cancelled' && actions.cancel,
+          actions.delete,
+        ]}
+      />
+    </StackScreen>
+  );
+}
+
+export function VisitDetailScreen({ route }: RootScreenProps<'VisitDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(getVisitDetail, { visitId: route.params.visitId });
+  if (query.data && !query.isError) return <LoadedVisitDetail detail={query.data} />;
+  return (
+    <StackScreen title={t('visits.title')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </StackScreen>
+  );
+}

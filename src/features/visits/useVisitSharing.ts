@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/api/errors';
+import { useConfirm, useToast } from '@/components';
+import { createWhatsAppUrl } from '@/domain/phones';
+import { useApi, useMemberContext } from '@/session/hooks';
+
+import type { VisitDetail } from './detailQueries';
+import { shareVisitPdf, shareVisitPhotos, type ShareVisitArgs } from './sharing';
+
+interface VisitSharing {
+  sharePdf: (args: ShareVisitArgs) => Promise<void>;
+  /** Resolves to false when a photo could not be downloaded. */
+  sharePhotos: (detail: VisitDetail, photoKeys: readonly string[]) => Promise<boolean>;
+  openChat: (phone: string) => Promise<void>;
+}
+
+/** Each function tells the user why it could not share, also after its screen has closed. */
+export function useVisitSharing(): VisitSharing {
+  const { t } = useTranslation();
+  const context = useMemberContext();
+  const api = useApi();
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  async function sharePdf(args: ShareVisitArgs): Promise<void> {
+    try {
+      const result = await shareVisitPdf(context, args);
+      if (result === 'whatsApp' || result === 'shareSheet') return;
+      await confirm({
+        title: t('visits.share.notReady'),
+        message: t(`visits.share.${result}`),
+        confirmLabel: t('common.ok'),
+        cancelLabel: null,
+      });
+    } catch (error) {
+      console.error('shareVisitPdf failed', error);
+      showToast(t('visits.share.failed'), 'danger');
+    }
+  }
+
+  async function sharePhotos(detail: VisitDetail, photoKeys: readonly string[]): Promise<boolean> {
+    try {
+      await shareVisitPhotos(context, api, detail, photoKeys);
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      showToast(t('visits.photos.downloadFailed'), 'danger');
+      return false;
+    }
+  }
+
+  async function openChat(phone: string): Promise<void> {
+    const isOpened = await context.services.sharing.openUrl(createWhatsAppUrl(phone));
+    if (!isOpened) showToast(t('visits.share.noWhatsApp'), 'info');
+  }
+
+  return { sharePdf, sharePhotos, openChat };
+}
