@@ -5,6 +5,8 @@ import { ConsultancyDetailScreen } from '@/features/consultancies/ConsultancyDet
 import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormScreen';
 import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
 import { FarmerFormScreen } from '@/features/farmers/FarmerFormScreen';
+import { TemplateFormScreen } from '@/features/schedules/TemplateFormScreen';
+import { TemplatesScreen } from '@/features/schedules/TemplatesScreen';
 import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
 import { VisitDetailScreen } from '@/features/visits/VisitDetailScreen';
 import { VisitFormScreen } from '@/features/visits/VisitFormScreen';
@@ -26,6 +28,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ConsultancyForm" component={ConsultancyFormScreen} />
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
       <Stack.Screen name="VisitForm" component={VisitFormScreen} />
+      <Stack.Screen name="Templates" component={TemplatesScreen} />
+      <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
     </Stack.Navigator>
   );
 }
