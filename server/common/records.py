@@ -12,7 +12,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
 from django.db.models import F, Func, OuterRef, Value
 from django.db.models.expressions import Combinable
-from django.db.models.functions import Cast, JSONObject
+from django.db.models.functions import Cast
 from drf_spectacular.extensions import OpenApiSerializerExtension
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import Direction
@@ -73,11 +73,14 @@ class EmbeddedListSerializer(LineListSerializer):
 def build_record_expression(
     serializer_class: type[serializers.Serializer[Any]],
     computed_fields: Mapping[str, Combinable] | None = None,
-) -> JSONObject:
+) -> Func:
     """Return the SQL of a row's record. `computed_fields` holds the fields that have no column."""
     fields = serializer_class().fields
-    columns = {name: _build_column_expression(field) for name, field in fields.items()}
-    return JSONObject(**{**columns, **(computed_fields or {})})
+    values = {name: _build_column_expression(field) for name, field in fields.items()}
+    values.update(computed_fields or {})
+    arguments = [argument for name, value in values.items() for argument in (Value(name), value)]
+    # Faster than the jsonb of Django's JSONObject. psycopg decodes the result.
+    return Func(*arguments, function="JSON_BUILD_OBJECT", output_field=models.Field())
 
 
 def build_lines_expression(

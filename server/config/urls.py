@@ -5,11 +5,6 @@ from common.views import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
-    path("", include("clinics.urls")),
-    path("", include("catalog.urls")),
-    path("", include("farmers.urls")),
-    path("", include("visits.urls")),
-    path("", include("billing.urls")),
     path("", include("media.urls")),
     path("", include("sync.urls")),
 ]

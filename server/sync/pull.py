@@ -1,16 +1,17 @@
 """GET /sync/changes: the records that a member sees, in the order of their versions."""
 
+import json
 from dataclasses import dataclass, replace
-from typing import Any, TypedDict
+from typing import Any, NamedTuple
 
-from django.db.models import QuerySet, Value
+from django.db.models import QuerySet, TextField, Value
+from django.db.models.functions import Cast
 from rest_framework import status
 
 from accounts.models import Member
 from clinics.models import Clinic
 from common.error_codes import ErrorCode
 from common.errors import ApiError
-from common.records import JsonObject
 from sync.cursors import Cursor
 from sync.registry import HANDLERS
 from sync.removals import select_visible_removals
@@ -19,10 +20,18 @@ from sync.removals import select_visible_removals
 REMOVALS = "removals"
 
 
-class Change(TypedDict):
+class Change(NamedTuple):
+    version: int
     entity: str
-    entityId: str
-    record: JsonObject | None
+    entity_id: str
+    # PostgreSQL's own text. Decoding and encoding it again would double the time of a page.
+    record_json: str
+
+    def to_json(self) -> str:
+        return (
+            f'{{"entity":"{self.entity}","entityId":"{self.entity_id}",'
+            f'"record":{self.record_json}}}'
+        )
 
 
 @dataclass(frozen=True)
@@ -30,9 +39,15 @@ class ChangePage:
     changes: list[Change]
     cursor: Cursor
 
-    @property
-    def has_more(self) -> bool:
-        return self.cursor.remaining_count > 0
+    def to_json(self) -> str:
+        """Return the body that ChangePageSerializer describes."""
+        members = {
+            "changes": f"[{','.join(change.to_json() for change in self.changes)}]",
+            "cursor": json.dumps(self.cursor.encode()),
+            "hasMore": json.dumps(self.cursor.remaining_count > 0),
+            "remainingCount": json.dumps(self.cursor.remaining_count),
+        }
+        return "{" + ",".join(f'"{name}":{value}' for name, value in members.items()) + "}"
 
 
 def pull_changes(member: Member, encoded_cursor: str | None, limit: int) -> ChangePage:
@@ -106,26 +121,22 @@ def _read_changes(
     sources: dict[str, QuerySet[Any]], positions: list[tuple[int, str]]
 ) -> list[Change]:
     """Read the page with one query per source that it touches."""
-    changes_by_version: dict[int, Change] = {}
+    changes: list[Change] = []
     for name in {name for _, name in positions}:
         rows = sources[name].filter(version__lte=positions[-1][0])
-        changes_by_version |= _read_removals(rows) if name == REMOVALS else _read_rows(name, rows)
+        changes += _read_removals(rows) if name == REMOVALS else _read_records(name, rows)
 
     # A record that was unshared and shared again appears once, in its latest state.
-    ordered_changes = (changes_by_version[version] for version in sorted(changes_by_version))
-    latest_changes = {(change["entity"], change["entityId"]): change for change in ordered_changes}
+    latest_changes = {(change.entity, change.entity_id): change for change in sorted(changes)}
     return list(latest_changes.values())
 
 
-def _read_rows(entity: str, rows: QuerySet[Any]) -> dict[int, Change]:
-    return {
-        version: {"entity": entity, "entityId": record["id"], "record": record}
-        for version, record in rows.values_list("version", HANDLERS[entity].record_expression)
-    }
+def _read_records(entity: str, rows: QuerySet[Any]) -> list[Change]:
+    record_json = Cast(HANDLERS[entity].record_expression, TextField())
+    values = rows.values_list("version", Cast("id", TextField()), record_json)
+    return [Change(version, entity, entity_id, record) for version, entity_id, record in values]
 
 
-def _read_removals(removals: QuerySet[Any]) -> dict[int, Change]:
-    return {
-        version: {"entity": entity, "entityId": str(entity_id), "record": None}
-        for version, entity, entity_id in removals.values_list("version", "entity", "entity_id")
-    }
+def _read_removals(removals: QuerySet[Any]) -> list[Change]:
+    values = removals.values_list("version", "entity", Cast("entity_id", TextField()))
+    return [Change(version, entity, entity_id, "null") for version, entity, entity_id in values]

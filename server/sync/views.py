@@ -1,3 +1,4 @@
+from django.http import HttpResponse
 from django.utils.decorators import method_decorator
 from django.views.decorators.cache import cache_control
 from django.views.decorators.http import conditional_page
@@ -73,7 +74,7 @@ class PullView(APIView):
     @extend_schema(
         operation_id="pullChanges", parameters=[PullQuerySerializer], responses=ChangePageSerializer
     )
-    def get(self, request: AuthenticatedRequest) -> Response:
+    def get(self, request: AuthenticatedRequest) -> HttpResponse:
         """Return the changes after `cursor`.
 
         410 `cursor_expired` has the `field` "epoch" after a restore and "role" after a role change.
@@ -81,14 +82,7 @@ class PullView(APIView):
         query = validate_data(PullQuerySerializer, request.query_params)
         page = pull_changes(request.user, query.get("cursor"), query["limit"])
         record_sync_time(request.user)
-        return Response(
-            {
-                "changes": page.changes,
-                "cursor": page.cursor.encode(),
-                "hasMore": page.has_more,
-                "remainingCount": page.cursor.remaining_count,
-            }
-        )
+        return HttpResponse(page.to_json(), content_type="application/json")
 
 
 class LogView(APIView):

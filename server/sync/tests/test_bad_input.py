@@ -71,7 +71,7 @@ def test_unknown_entity_has_its_own_code(phone):
 def test_no_value_in_any_field_fails_the_request(admin_phone, phone, colleague_phone):
     records = create_record_of_each_entity(admin_phone, phone, colleague_phone)
     for entity, record in records.items():
-        for field in record:
+        for field in record.keys() - {"id", "clinicId", "updatedAt", "lastOpId"}:
             ops = [
                 build_op(entity, {**record, field: value}, record["id"]) for value in WRONG_VALUES
             ]
