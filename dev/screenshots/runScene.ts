@@ -17,6 +17,9 @@ const MAX_VIEWPORT_HEIGHT = 2400;
 const LARGE_TEXT_CSS = 'html { text-size-adjust: 130% !important; }';
 /** Chromium logs each 4xx, 5xx and closed socket itself. The app handles those. */
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+/** react-native-svg passes these two native props to the DOM, which only a browser reports. */
+const SVG_PROP_WARNING =
+  /non-boolean attribute.*collapsable|Invalid DOM property.*transform-origin/s;
 
 export interface RunEnvironment {
   browser: Browser;
@@ -50,8 +53,9 @@ export async function runScene(
   }
   page.on('pageerror', (error) => recordError(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
-      recordError(message.text());
+    const text = message.text();
+    if (message.type() === 'error' && !NETWORK_LOG.test(text) && !SVG_PROP_WARNING.test(text)) {
+      recordError(text);
     }
   });
 

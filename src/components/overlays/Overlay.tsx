@@ -54,6 +54,7 @@ export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <Pressable
       accessible={false}
+      tabIndex={-1}
       testID="overlay-backdrop"
       className="absolute inset-0"
       onPress={onPress}
