@@ -11,7 +11,7 @@ export const scenes = [
       await press(t('consultancies.title'), { role: 'button' });
       await capture();
       await press(t('farmers.records.bills.title'), { role: 'radio' });
-      await capture('bills', { isFullHeight: true });
+      await capture('bills');
       await press(t('common.moreActions'));
       await capture('menu');
       await press(t('consultancies.setStatus.cancelled'));

@@ -51,7 +51,7 @@ export const scenes = [
       await capture();
       for (const kind of ['bills', 'seasons', 'consultancies'] as const) {
         await press(t(`farmers.records.${kind}.title`), { role: 'radio' });
-        await capture(kind, { isFullHeight: true });
+        await capture(kind);
       }
       await press(t('common.moreActions'));
       await capture('menu');

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { sizes } from '@/theme/tokens';
@@ -27,6 +27,9 @@ interface PagedListProps<Item>
   /** Puts a gap between the items, for cards. */
   isSpaced?: boolean;
   hasFloatingButton?: boolean;
+  /** Lets a short list scroll its header out of view. */
+  minContentHeight?: number;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function Gap(): ReactElement {
@@ -42,6 +45,7 @@ export function PagedList<Item>({
   onRefresh,
   isSpaced = false,
   hasFloatingButton = false,
+  minContentHeight,
   skeleton = isSpaced ? 'cards' : 'rows',
   empty,
   searchText,
@@ -71,6 +75,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
+        minHeight: minContentHeight,
         paddingHorizontal: sizes.gutter,
         paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : BOTTOM_PADDING,
       }}

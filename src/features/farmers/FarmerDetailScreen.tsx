@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, StackScreen, type Action } from '@/components';
 import type { Farmer } from '@/domain/records';
+import { getOutstandingSummary } from '@/features/bills/queries';
 import { useToday } from '@/hooks/useToday';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -11,7 +12,6 @@ import { useLocalQuery } from '@/store/useLocalQuery';
 import { getFarmerDetail, type FarmerDetail, type RecordKind } from './detailQueries';
 import { FarmerMenu } from './FarmerMenu';
 import { FarmerOverview } from './FarmerOverview';
-import { getOutstandingSummary } from './outstanding';
 import { RecordList } from './RecordList';
 import { useFarmerActions } from './useFarmerActions';
 

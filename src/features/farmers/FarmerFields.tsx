@@ -56,11 +56,23 @@ export function PersonFields({
   );
 }
 
-export function OrchardFields({ control }: FieldsProps): ReactElement {
+export function OrchardFields({
+  control,
+  isAddedPlot,
+}: FieldsProps & { isAddedPlot: boolean }): ReactElement {
   const { t } = useTranslation();
+  const plotNameField = (
+    <TextField
+      control={control}
+      name="plotName"
+      icon="map-outline"
+      label={t('farmers.form.plotName')}
+      hint={t('farmers.form.plotNameHint')}
+    />
+  );
   return (
     <>
-      <SectionHeader title={t('farmers.form.orchard')} />
+      {isAddedPlot ? plotNameField : <SectionHeader title={t('farmers.form.orchard')} />}
       <TextField
         control={control}
         name="crop"
@@ -84,13 +96,7 @@ export function OrchardFields({ control }: FieldsProps): ReactElement {
           label={t('farmers.form.treeCount')}
         />
       </View>
-      <TextField
-        control={control}
-        name="plotName"
-        icon="map-outline"
-        label={t('farmers.form.plotName')}
-        hint={t('farmers.form.plotNameHint')}
-      />
+      {!isAddedPlot && plotNameField}
       <TextField control={control} name="notes" kind="multiline" label={t('common.notes')} />
     </>
   );

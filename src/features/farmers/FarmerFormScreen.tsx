@@ -12,6 +12,7 @@ import { useMemberContext } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { addPlot, createFarmer, updateFarmer, type SaveFarmerResult } from './commands';
+import { publishCreatedFarmer } from './createdFarmers';
 import { getFarmer } from './detailQueries';
 import { OrchardFields, PersonFields } from './FarmerFields';
 import {
@@ -62,6 +63,7 @@ function FarmerForm({ title, editedFarmer, sourcePlot, isRemoved }: FarmerFormPr
       form.setError('plotName', error, { shouldFocus: true });
     } else {
       showToast(t('farmers.form.saved'));
+      if (!editedFarmer) publishCreatedFarmer(input.id);
       leaveForm(input.id);
     }
   }
@@ -87,7 +89,7 @@ function FarmerForm({ title, editedFarmer, sourcePlot, isRemoved }: FarmerFormPr
           plotGroupId={editedFarmer ? getPlotGroupId(editedFarmer) : null}
         />
       )}
-      <OrchardFields control={form.control} />
+      <OrchardFields control={form.control} isAddedPlot={sourcePlot !== undefined} />
     </FormScreen>
   );
 }

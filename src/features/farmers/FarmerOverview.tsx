@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Banner, Chip, Text } from '@/components';
 import { joinParts } from '@/domain/text';
+import type { OutstandingSummary } from '@/features/bills/queries';
 import { CurrentSeasonCard } from '@/features/seasons/CurrentSeasonCard';
 import { PreHarvestWarning } from '@/features/seasons/PreHarvestWarning';
 
@@ -13,7 +14,6 @@ import { FarmerProfile } from './FarmerProfile';
 import { ConsultancyFigure, OutstandingFigure } from './FigureCards';
 import type { FarmerRow } from './listQueries';
 import { NotesCard } from './NotesCard';
-import type { OutstandingSummary } from './outstanding';
 
 function LinkedPlots({ plots }: { plots: FarmerRow[] }): ReactElement {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import {
   Skeleton,
   TabScreen,
 } from '@/components';
+import { SyncBanner } from '@/features/sync/SyncBanner';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useIsAdmin, useSyncEngine, useSyncState } from '@/session/hooks';
 import { useLocalQuery, usePagedQuery } from '@/store/useLocalQuery';
@@ -102,6 +103,7 @@ export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactE
       )}
       <PagedList
         query={farmers}
+        header={<SyncBanner />}
         searchText={hasFarmers ? searchText : ''}
         getKey={(item) => item.farmer.id}
         renderItem={(item) => <FarmerListRow {...item} />}

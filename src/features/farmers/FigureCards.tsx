@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import { Card, ProgressBar, Text } from '@/components';
 import { joinParts } from '@/domain/text';
+import type { OutstandingSummary } from '@/features/bills/queries';
 import type { ConsultancySummary } from '@/features/consultancies/queries';
 import { useConsultancyText } from '@/features/consultancies/useConsultancyText';
 import { useFormat } from '@/hooks/useFormat';
-
-import type { OutstandingSummary } from './outstanding';
 
 interface FigureCardProps {
   label: string;

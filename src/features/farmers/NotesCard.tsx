@@ -14,7 +14,7 @@ export function NotesCard({ notes }: { notes: string }): ReactElement | null {
   return (
     <Card
       variant="muted"
-      className="flex-row gap-2.5 py-3"
+      className="min-h-touch flex-row gap-2.5 py-3"
       accessibilityLabel={`${t('common.notes')}: ${notes}`}
       onPress={() => setIsExpanded(!isExpanded)}
     >

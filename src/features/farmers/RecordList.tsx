@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, FilterChips, PagedList, type Action } from '@/components';
+import { BillCard } from '@/features/bills/BillCard';
 import { ConsultancyCard } from '@/features/consultancies/ConsultancyCard';
 import { CycleCard } from '@/features/seasons/CycleCard';
 import { VisitRow } from '@/features/visits/VisitRow';
 import { useSyncEngine } from '@/session/hooks';
 import { usePagedQuery } from '@/store/useLocalQuery';
 
-import { BillCard } from './BillCard';
 import type { RecordCounts, RecordKind } from './detailQueries';
 import { listFarmerRecords, type RecordItem } from './recordQueries';
 
@@ -66,48 +67,69 @@ export function RecordList({
     count: counts[value],
   }));
 
+  const listRef = useRef<FlashListRef<RecordItem>>(null);
+  const shownKind = useRef(kind);
+  const [listHeight, setListHeight] = useState(0);
+  const [overviewHeight, setOverviewHeight] = useState(0);
+
+  // The overview can fill the screen, so a change of kind brings the chips to the top.
+  useEffect(() => {
+    if (shownKind.current === kind) return;
+    shownKind.current = kind;
+    listRef.current?.scrollToOffset({ offset: overviewHeight, animated: true });
+  }, [kind, overviewHeight]);
+
   return (
-    <PagedList
-      query={{ ...query, data: isLoaded ? query.data : undefined }}
-      getKey={(item) => item.id}
-      getItemType={(item) => item.kind}
-      renderItem={renderRecord}
-      isSpaced={kind !== 'visits'}
-      onRefresh={engine.syncNow}
-      header={
-        <View className={`gap-3 ${kind === 'visits' ? '' : 'pb-2.5'}`}>
-          {children}
-          <View className="gap-1.5">
-            <FilterChips
-              accessibilityLabel={t('common.filter')}
-              options={options}
-              value={kind}
-              onChange={onKindChange}
-            />
-            {actions.length > 0 && (
-              <View className="flex-row gap-2.5">
-                {actions.map((action) => (
-                  <Button
-                    key={action.label}
-                    variant="outlined"
-                    size="medium"
-                    className="flex-1"
-                    {...action}
-                  />
-                ))}
-              </View>
-            )}
+    <View className="flex-1" onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+      <PagedList
+        ref={listRef}
+        minContentHeight={overviewHeight + listHeight}
+        query={{ ...query, data: isLoaded ? query.data : undefined }}
+        getKey={(item) => item.id}
+        getItemType={(item) => item.kind}
+        renderItem={renderRecord}
+        isSpaced={kind !== 'visits'}
+        onRefresh={engine.syncNow}
+        header={
+          <View>
+            <View
+              className="gap-3 pb-2"
+              onLayout={(event) => setOverviewHeight(event.nativeEvent.layout.height)}
+            >
+              {children}
+            </View>
+            <View className={`gap-1.5 ${kind === 'visits' ? '' : 'pb-2.5'}`}>
+              <FilterChips
+                accessibilityLabel={t('common.filter')}
+                options={options}
+                value={kind}
+                onChange={onKindChange}
+              />
+              {actions.length > 0 && (
+                <View className="flex-row gap-2.5">
+                  {actions.map((action) => (
+                    <Button
+                      key={action.label}
+                      variant="outlined"
+                      size="medium"
+                      className="flex-1"
+                      {...action}
+                    />
+                  ))}
+                </View>
+              )}
+            </View>
           </View>
-        </View>
-      }
-      empty={
-        <EmptyState
-          isCompact
-          illustration={ILLUSTRATIONS[kind]}
-          title={t(`farmers.records.${kind}.emptyTitle`)}
-          message={t(`farmers.records.${kind}.emptyMessage`)}
-        />
-      }
-    />
+        }
+        empty={
+          <EmptyState
+            isCompact
+            illustration={ILLUSTRATIONS[kind]}
+            title={t(`farmers.records.${kind}.emptyTitle`)}
+            message={t(`farmers.records.${kind}.emptyMessage`)}
+          />
+        }
+      />
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   Button,
   QueryState,
   SwitchRow,
+  Tag,
   Text,
   useConfirm,
   useToast,
@@ -46,10 +47,30 @@ export function ShareFarmerSheet({ farmer, onClose }: ShareFarmerSheetProps): Re
     showToast(t(isShared ? 'farmers.sharing.shared' : 'farmers.sharing.unshared', names));
   }
 
-  function describeAccess({ member, isShared }: MemberAccess): string {
-    if (member.id === farmer.createdBy) return t('farmers.sharing.creator');
-    if (member.role === 'admin') return t('farmers.sharing.admin');
-    return t(isShared ? 'farmers.sharing.hasAccess' : 'farmers.sharing.noAccess');
+  function renderAccess({ member, isShared }: MemberAccess): ReactElement {
+    if (canManageFarmer(member, farmer)) {
+      const isCreator = member.id === farmer.createdBy;
+      return (
+        <View key={member.id} accessible className="flex-row items-center gap-3 py-1.5">
+          <View className="flex-1">
+            <Text weight="medium">{member.name}</Text>
+            <Text variant="secondary">
+              {t(isCreator ? 'farmers.sharing.creator' : 'farmers.sharing.admin')}
+            </Text>
+          </View>
+          <Tag label={t('farmers.sharing.always')} tone="primary" icon="check" />
+        </View>
+      );
+    }
+    return (
+      <SwitchRow
+        key={member.id}
+        label={member.name}
+        description={t(isShared ? 'farmers.sharing.hasAccess' : 'farmers.sharing.noAccess')}
+        value={isShared}
+        onChange={(value) => changeAccess(member, value)}
+      />
+    );
   }
 
   return (
@@ -63,16 +84,7 @@ export function ShareFarmerSheet({ farmer, onClose }: ShareFarmerSheetProps): Re
       <QueryState query={query} skeleton="rows">
         {(accessList) => (
           <View>
-            {accessList.map((access) => (
-              <SwitchRow
-                key={access.member.id}
-                label={access.member.name}
-                description={describeAccess(access)}
-                value={access.isShared || canManageFarmer(access.member, farmer)}
-                isDisabled={canManageFarmer(access.member, farmer)}
-                onChange={(isShared) => changeAccess(access.member, isShared)}
-              />
-            ))}
+            {accessList.map(renderAccess)}
             {accessList.every(({ member }) => canManageFarmer(member, farmer)) && (
               <Text variant="secondary" className="pt-2">
                 {t('farmers.sharing.noColleagues')}

@@ -6,9 +6,9 @@ import { findRecord } from '@/database/rows';
 import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
 import type { MemberContext } from '@/database/types';
-import { getOutstandingBalance } from '@/domain/bills';
 import { groupBy } from '@/domain/groupBy';
 import type { MinorUnits } from '@/domain/records';
+import { sumBalances } from '@/features/bills/conditions';
 import { getActiveCycle, listActiveCycles, type CycleRow } from '@/features/seasons/queries';
 
 export type FarmerRow = RecordRow<'farmer'>;
@@ -81,14 +81,14 @@ export async function listFarmers(
 ): Promise<FarmerListItem[]> {
   const summaries = await searchFarmers(context, search);
   const farmerIds = summaries.map(({ farmer }) => farmer.id);
-  const { farmerId, status, total, paidAmount } = bills;
-  const farmerBills = await context.database
-    .select({ farmerId, status, total, paidAmount })
+  const dues = await context.database
+    .select({ farmerId: bills.farmerId, balance: sumBalances() })
     .from(bills)
-    .where(isAnyOf(farmerId, farmerIds));
-  const billsByFarmer = groupBy(farmerBills, (bill) => bill.farmerId);
+    .where(isAnyOf(bills.farmerId, farmerIds))
+    .groupBy(bills.farmerId);
+  const balances = new Map(dues.map(({ farmerId, balance }) => [farmerId, balance]));
   return summaries.map((summary) => ({
     ...summary,
-    balance: getOutstandingBalance(billsByFarmer.get(summary.farmer.id) ?? []),
+    balance: balances.get(summary.farmer.id) ?? 0,
   }));
 }

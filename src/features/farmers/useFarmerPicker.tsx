@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, type Action, type PagedQuery, type PickerOption } from '@/components';
+import { EmptyState, type PagedQuery, type PickerOption } from '@/components';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { getDayNumber } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
@@ -14,7 +13,6 @@ import { searchFarmers, type FarmerSummary } from './listQueries';
 
 interface FarmerPicker {
   createOption: (summary: FarmerSummary) => PickerOption;
-  newFarmerAction: Action;
   listProps: {
     options: PagedQuery<PickerOption>;
     onSearchChange: (searchText: string) => void;
@@ -29,7 +27,6 @@ export function useFarmerPicker(): FarmerPicker {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(searchFarmers, { searchText, isArchived: false });
 
@@ -47,11 +44,6 @@ export function useFarmerPicker(): FarmerPicker {
 
   return {
     createOption,
-    newFarmerAction: {
-      label: t('farmers.new'),
-      icon: 'plus',
-      onPress: () => navigation.navigate('FarmerForm', {}),
-    },
     listProps: {
       options: { ...query, data: query.data?.map(createOption) },
       onSearchChange: setSearchText,

@@ -50,11 +50,13 @@ interface PreHarvestWarningProps {
 
 /** Lists the upcoming lines that fall inside a pre-harvest interval of the cycle's harvest date. */
 export function PreHarvestWarning({
-  cycle,
+  cycle: { id, farmerId, crop, expectedHarvestDate },
   showsUncheckedCount = false,
 }: PreHarvestWarningProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
+  // A whole row changes on each sync, which would reload the query and hide the warning meanwhile.
+  const cycle = { id, farmerId, crop, expectedHarvestDate };
   const { data } = useLocalQuery(checkUpcomingLines, { cycle, today });
   if (!data) return null;
   return (
