@@ -26,6 +26,7 @@ export { Divider, ValueRow } from './display/ValueRow';
 export { ChoiceField } from './form/ChoiceField';
 export { CodeField } from './form/CodeField';
 export { DateField, DateTimeField, usePickDate } from './form/dateFields';
+export { DateRangeSheet } from './form/DateRangeSheet';
 export { ErrorText, FieldFrame } from './form/FieldFrame';
 export { FieldGroup } from './form/FieldGroup';
 export { formatFieldMessage } from './form/fieldMessage';
