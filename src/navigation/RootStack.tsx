@@ -5,6 +5,7 @@ import { ConsultancyDetailScreen } from '@/features/consultancies/ConsultancyDet
 import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormScreen';
 import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
 import { FarmerFormScreen } from '@/features/farmers/FarmerFormScreen';
+import { DueVisitsScreen } from '@/features/home/DueVisitsScreen';
 import { TemplateFormScreen } from '@/features/schedules/TemplateFormScreen';
 import { TemplatesScreen } from '@/features/schedules/TemplatesScreen';
 import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
@@ -30,6 +31,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="VisitForm" component={VisitFormScreen} />
       <Stack.Screen name="Templates" component={TemplatesScreen} />
       <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+      <Stack.Screen name="DueVisits" component={DueVisitsScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FarmersScreen } from '@/features/farmers/FarmersScreen';
+import { HomeScreen } from '@/features/home/HomeScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
 import { useCameraRecovery } from '@/features/visits/photos/useCameraRecovery';
 
@@ -32,6 +33,7 @@ export function Tabs(): ReactElement {
         tabBarIcon: TAB_ICONS[route.name],
       })}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Farmers" component={FarmersScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

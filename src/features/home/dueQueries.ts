@@ -1,0 +1,63 @@
+import { and, desc, eq, gte, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+
+import { farmers } from '@/database/tables/farmers';
+import { seasonCycles } from '@/database/tables/seasonCycles';
+import { visits } from '@/database/tables/visits';
+import type { MemberContext } from '@/database/types';
+import { addDays, getDayBounds } from '@/domain/dates';
+import { groupBy } from '@/domain/groupBy';
+import type { CalendarDate, Farmer, Instant } from '@/domain/records';
+import type { CycleAnchor } from '@/domain/seasons';
+import { listActiveCycles } from '@/features/seasons/queries';
+
+/** A farmer is due from this many days before the last date of their schedule. */
+export const DUE_LEAD_DAY_COUNT = 3;
+
+export interface DueFarmer {
+  farmer: Pick<Farmer, 'id' | 'name' | 'plotName'>;
+  cycle: CycleAnchor | null;
+  scheduleEndDate: CalendarDate | null;
+  lastVisitAt: Instant | null;
+}
+
+/**
+ * Lists the farmers in an active season whose schedule is ending, ended or absent, latest end
+ * first. A visit planned for today or later excludes a farmer; a missed one does not.
+ */
+export async function listDueFarmers(
+  { database }: MemberContext,
+  { today, limit }: { today: CalendarDate; limit: number },
+): Promise<DueFarmer[]> {
+  const isDone = eq(visits.status, 'done');
+  const isUpcoming = and(
+    eq(visits.status, 'planned'),
+    gte(visits.scheduledAt, getDayBounds(today).start),
+  );
+  const scheduleEndDate = sql<CalendarDate | null>`max(${visits.scheduleEndDate}) filter (where ${isDone})`;
+  const lastVisitAt = sql<Instant | null>`max(${visits.scheduledAt}) filter (where ${isDone})`;
+  const activeFarmerIds = database
+    .select({ farmerId: seasonCycles.farmerId })
+    .from(seasonCycles)
+    .where(eq(seasonCycles.status, 'active'));
+
+  const { id, name, plotName } = farmers;
+  const rows = await database
+    .select({ farmer: { id, name, plotName }, scheduleEndDate, lastVisitAt })
+    .from(farmers)
+    .leftJoin(visits, eq(visits.farmerId, id))
+    .where(and(eq(farmers.archived, false), inArray(id, activeFarmerIds)))
+    .groupBy(id)
+    .having(
+      and(
+        sql`count(*) filter (where ${isUpcoming}) = 0`,
+        or(isNull(scheduleEndDate), lte(scheduleEndDate, addDays(today, DUE_LEAD_DAY_COUNT))),
+      ),
+    )
+    .orderBy(desc(scheduleEndDate), farmers.sortKey, id)
+    .limit(limit);
+
+  const farmerIds = rows.map((row) => row.farmer.id);
+  const cycles = await listActiveCycles(database, farmerIds);
+  const cyclesByFarmer = groupBy(cycles, (cycle) => cycle.farmerId);
+  return rows.map((row) => ({ ...row, cycle: cyclesByFarmer.get(row.farmer.id)?.[0] ?? null }));
+}
