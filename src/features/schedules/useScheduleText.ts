@@ -19,12 +19,20 @@ interface ScheduleText {
   formatDay: (timeline: Timeline, date: CalendarDate) => DayLabel;
   /** `path` is undefined while it loads. */
   formatVariantName: (path: VariantPath | null | undefined) => string;
+  /** For a row that shows the pack below the name. */
+  formatNameAndPack: (path: VariantPath | null | undefined) => { name: string; pack: string };
   formatPreHarvestCheck: (check: PreHarvestCheck) => string;
 }
 
 export function useScheduleText(): ScheduleText {
   const { t } = useTranslation();
   const format = useFormat();
+
+  function formatVariantName(path: VariantPath | null | undefined): string {
+    if (path === undefined) return '…';
+    return path === null ? t('schedules.line.unknownProduct') : getVariantName(path);
+  }
+
   return {
     formatDay(timeline, date) {
       if (timeline.kind === 'dates') {
@@ -40,9 +48,15 @@ export function useScheduleText(): ScheduleText {
         detail: format.formatDayAnchor(dayNumber, timeline.anchorType),
       };
     },
-    formatVariantName(path) {
-      if (path === undefined) return '…';
-      return path === null ? t('schedules.line.unknownProduct') : getVariantName(path);
+    formatVariantName,
+    formatNameAndPack(path) {
+      const { label = '', packSize = '' } = path?.variant ?? {};
+      if (!path || packSize === '') return { name: formatVariantName(path), pack: '' };
+      // A label such as "25 kg bag" describes the pack. Any other label is a brand.
+      if (label.startsWith(packSize)) {
+        return { name: getVariantName({ ...path, variant: { label: '', packSize } }), pack: label };
+      }
+      return { name: getVariantName(path), pack: t('schedules.line.pack', { packSize }) };
     },
     formatPreHarvestCheck(check) {
       if (check.status === 'notChecked') return t(`schedules.preHarvest.${check.reason}`);

@@ -33,13 +33,14 @@ export function ScheduleCards({
 }: ScheduleCardsProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { formatDay, formatVariantName, formatPreHarvestCheck } = useScheduleText();
+  const { formatDay, formatNameAndPack, formatPreHarvestCheck } = useScheduleText();
   const paths = useVariantPaths(schedule.lines);
   const days = groupSchedule(schedule);
   if (days.length === 0) return null;
 
   function renderLine(line: PrescriptionLine): ReactElement {
     const path = paths.data?.[line.variantId];
+    const { name, pack } = formatNameAndPack(path);
     const intervals = path?.subProduct.preHarvestIntervals ?? [];
     const check =
       timeline.kind === 'dates' && path !== undefined
@@ -49,10 +50,10 @@ export function ScheduleCards({
       <EntryRow
         key={line.id}
         entryId={line.id}
-        title={formatVariantName(path)}
+        title={name}
         dose={format.formatDose(line)}
         detail={joinParts([
-          path?.variant.packSize && t('schedules.line.pack', { packSize: path.variant.packSize }),
+          pack,
           check?.status === 'notChecked' && t('schedules.preHarvest.notChecked'),
         ])}
         note={line.note}

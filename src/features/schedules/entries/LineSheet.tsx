@@ -39,7 +39,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
   const { defaultValues, lines, timeline, visitId, onSave, onRemove, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const { formatDay, formatVariantName, formatPreHarvestCheck } = useScheduleText();
+  const { formatDay, formatNameAndPack, formatPreHarvestCheck } = useScheduleText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const schema = createLineSchema(timeline);
   const form: LineForm = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -47,6 +47,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
   const values = { ...defaultValues, ...useWatch({ control }) };
   const { id, variantId, method } = values;
   const path = useVariantPaths([{ variantId }]).data?.[variantId];
+  const { name, pack } = formatNameAndPack(path);
 
   const validLine = schema.safeParse(values).data;
   const scheduledDate = createDaySchema(timeline).safeParse(values.day).data;
@@ -73,7 +74,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
     <>
       <EntrySheet
         title={t(onRemove ? 'schedules.line.editTitle' : 'schedules.line.add')}
-        entryName={formatVariantName(path)}
+        entryName={name}
         isDirty={form.formState.isDirty}
         summary={
           validLine && (
@@ -93,10 +94,10 @@ export function LineSheet(props: LineSheetProps): ReactElement {
         <SelectBox
           accessibilityLabel={t('schedules.line.product')}
           icon="bottle-tonic-outline"
-          text={formatVariantName(path)}
+          text={name}
           description={joinParts([
             path?.productType.name,
-            path?.variant.packSize,
+            pack,
             path && !isVariantAvailable(path) && t('schedules.line.inactive'),
           ])}
           onPress={() => setIsPickerOpen(true)}

@@ -16,11 +16,11 @@ interface MixFieldProps extends Pick<LineForm, 'control'> {
 
 export function MixField({ control, tanks }: MixFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatVariantName } = useScheduleText();
+  const { formatNameAndPack } = useScheduleText();
   const { field } = useController({ control, name: 'mixWithLineId' });
   const paths = useVariantPaths(tanks.flat());
   const formatLine = (line: PrescriptionLine): string =>
-    formatVariantName(paths.data?.[line.variantId]);
+    formatNameAndPack(paths.data?.[line.variantId]).name;
   const tankOptions = tanks.map((lines) => ({
     value: lines[0].id,
     label: t('schedules.line.mixWith', { names: lines.map(formatLine).join(' + ') }),

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PickerSheet } from '@/components';
-import { getVariantName } from '@/domain/catalog';
 import { joinParts } from '@/domain/text';
 import { useIsAdmin } from '@/session/hooks';
 import { usePagedQuery } from '@/store/useLocalQuery';
 
+import { useScheduleText } from '../useScheduleText';
 import { searchAvailableVariants } from '../variantQueries';
 
 interface VariantPickerSheetProps {
@@ -21,18 +21,19 @@ export function VariantPickerSheet({
   onClose,
 }: VariantPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { formatNameAndPack } = useScheduleText();
   const isAdmin = useIsAdmin();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(searchAvailableVariants, { searchText });
-  const options = query.data?.map(({ path, isRecent }) => ({
-    value: path.variant.id,
-    label: getVariantName(path),
-    description: joinParts([
+  const options = query.data?.map(({ path, isRecent }) => {
+    const { name, pack } = formatNameAndPack(path);
+    const description = joinParts([
+      pack,
       path.productType.name,
-      path.variant.packSize,
       isRecent && t('schedules.picker.recent'),
-    ]),
-  }));
+    ]);
+    return { value: path.variant.id, label: name, description };
+  });
   return (
     <PickerSheet
       isOpen
