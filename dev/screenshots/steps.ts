@@ -73,7 +73,11 @@ export function scrollTallestView(page: Page, pixels: number): Promise<number> {
   return page.evaluate((distance) => {
     const [view] = [...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
       .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
-      .sort((first, second) => second.clientHeight - first.clientHeight);
+      // A RefreshControl wraps its ScrollView in a view of the same height that does not scroll.
+      .sort(
+        (first, second) =>
+          second.clientHeight - first.clientHeight || second.scrollHeight - first.scrollHeight,
+      );
     if (!view) return 0;
     view.scrollTop += distance;
     return view.scrollHeight - view.clientHeight;
