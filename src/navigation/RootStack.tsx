@@ -1,6 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
+import { BillFormScreen } from '@/features/bills/BillFormScreen';
+import { CollectDuesScreen } from '@/features/collections/CollectDuesScreen';
+import { ReceiptScreen } from '@/features/collections/ReceiptScreen';
+import { ReceivePaymentScreen } from '@/features/collections/ReceivePaymentScreen';
+import { StatementScreen } from '@/features/collections/StatementScreen';
 import { ConsultancyDetailScreen } from '@/features/consultancies/ConsultancyDetailScreen';
 import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormScreen';
 import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
@@ -32,6 +38,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Templates" component={TemplatesScreen} />
       <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
       <Stack.Screen name="DueVisits" component={DueVisitsScreen} />
+      <Stack.Screen name="BillDetail" component={BillDetailScreen} />
+      <Stack.Screen name="BillForm" component={BillFormScreen} />
+      <Stack.Screen name="CollectDues" component={CollectDuesScreen} />
+      <Stack.Screen name="Receipt" component={ReceiptScreen} />
+      <Stack.Screen name="ReceivePayment" component={ReceivePaymentScreen} />
+      <Stack.Screen name="Statement" component={StatementScreen} />
     </Stack.Navigator>
   );
 }

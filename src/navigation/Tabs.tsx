@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillsScreen } from '@/features/bills/BillsScreen';
 import { FarmersScreen } from '@/features/farmers/FarmersScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
@@ -35,6 +36,7 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Farmers" component={FarmersScreen} />
+      <Tab.Screen name="Bills" component={BillsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

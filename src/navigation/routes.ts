@@ -48,6 +48,8 @@ export type RootRoutes = {
   BillDetail: { billId: string; editedPaymentId?: string };
   BillForm: { billId?: string; farmerId?: string; consultancyId?: string; billsFee?: boolean };
   ReceivePayment: { farmerId: string };
+  /** The payments' shared receiptId, or the id of a payment that has none. */
+  Receipt: { receiptId: string };
   Statement: { farmerId: string };
   CollectDues: undefined;
 

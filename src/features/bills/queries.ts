@@ -116,3 +116,8 @@ export async function listOpenBills(reader: DatabaseReader, farmerId: string): P
     .where(and(eq(bills.farmerId, farmerId), isOpen()));
   return rows.sort(compareBillsByAge);
 }
+
+export async function hasRejectedBill(reader: DatabaseReader, farmerId: string): Promise<boolean> {
+  const isRejected = and(eq(bills.farmerId, farmerId), eq(bills.isRejected, true));
+  return (await reader.$count(bills, isRejected)) > 0;
+}

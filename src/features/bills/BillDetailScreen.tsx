@@ -1,0 +1,112 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, QueryState, ScrollContent, SectionHeader, StackScreen, Text } from '@/components';
+import { getBillBalance } from '@/domain/bills';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useMemberContext, useSyncEngine } from '@/session/hooks';
+import { useLocalQuery } from '@/store/useLocalQuery';
+
+import { BillMenu } from './detail/BillMenu';
+import { BillHeadline, BillLinesCard, BillNotices } from './detail/BillSummary';
+import { PaymentListRow } from './detail/PaymentListRow';
+import { PaymentSheet } from './detail/PaymentSheet';
+import { getBillDetail, type BillDetail } from './detailQueries';
+import { loadBillDocument } from './sharing';
+import { usePdfSharing, useSendReminder } from './useSharing';
+
+type ScreenProps = RootScreenProps<'BillDetail'>;
+
+function LoadedBill({
+  detail,
+  navigation,
+  route,
+}: ScreenProps & { detail: BillDetail }): ReactElement {
+  const { bill, farmer, paymentEntries } = detail;
+  const { t } = useTranslation();
+  const context = useMemberContext();
+  const engine = useSyncEngine();
+  const sendReminder = useSendReminder();
+  const pdf = usePdfSharing(farmer, () => loadBillDocument(context, { billId: bill.id }));
+  const [isRecording, setIsRecording] = useState(false);
+  const hasBalance = getBillBalance(bill) > 0;
+  const editedPayment = paymentEntries
+    .map(({ payment }) => payment)
+    .find((payment) => payment.id === route.params.editedPaymentId && payment.isRejected);
+
+  return (
+    <StackScreen
+      title={bill.number}
+      headerRight={<BillMenu bill={bill} farmer={farmer} sharingActions={pdf.alternativeActions} />}
+      footer={
+        hasBalance && (
+          <Button
+            className="flex-1"
+            label={t('bills.payment.record')}
+            onPress={() => setIsRecording(true)}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={engine.syncNow}>
+        <BillHeadline {...detail} />
+        <View className="flex-row gap-2.5">
+          <Button
+            variant="outlined"
+            size="medium"
+            className="flex-1"
+            icon="file-pdf-box"
+            label={t('bills.detail.sharePdf')}
+            onPress={pdf.sharePdf}
+          />
+          {hasBalance && (
+            <Button
+              variant="outlined"
+              size="medium"
+              className="flex-1"
+              icon="whatsapp"
+              label={t('bills.detail.sendReminder')}
+              onPress={() => sendReminder({ farmerId: farmer.id, billId: bill.id })}
+            />
+          )}
+        </View>
+        <BillNotices {...detail} />
+        <BillLinesCard bill={bill} />
+        {(hasBalance || paymentEntries.length > 0) && (
+          <SectionHeader title={t('bills.payment.list')} />
+        )}
+        {hasBalance && paymentEntries.length === 0 && (
+          <Text color="secondary">{t('bills.payment.none')}</Text>
+        )}
+        {paymentEntries.map((entry) => (
+          <PaymentListRow
+            key={entry.payment.id}
+            {...entry}
+            bill={bill}
+            onEdit={() => navigation.setParams({ editedPaymentId: entry.payment.id })}
+          />
+        ))}
+      </ScrollContent>
+      {isRecording && <PaymentSheet bill={bill} onClose={() => setIsRecording(false)} />}
+      {editedPayment && (
+        <PaymentSheet
+          bill={bill}
+          editedPayment={editedPayment}
+          onClose={() => navigation.setParams({ editedPaymentId: undefined })}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+export function BillDetailScreen(props: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(getBillDetail, { billId: props.route.params.billId });
+  if (query.data && !query.isError) return <LoadedBill {...props} detail={query.data} />;
+  return (
+    <StackScreen title={t('bills.bill')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </StackScreen>
+  );
+}

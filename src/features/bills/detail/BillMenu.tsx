@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm, useToast, type SheetAction } from '@/components';
+import { getBillCancelError, getBillEditError } from '@/domain/bills';
+import type { Bill, Farmer } from '@/domain/records';
+import { useFormat } from '@/hooks/useFormat';
+import { useMemberContext } from '@/session/hooks';
+
+import { cancelBill } from '../commands';
+import { MenuButton } from '../MenuButton';
+
+interface BillMenuProps {
+  bill: Bill;
+  farmer: Farmer;
+  sharingActions: SheetAction[];
+}
+
+/** An action that the bill's payments block stays listed, and explains itself when pressed. */
+export function BillMenu({ bill, farmer, sharingActions }: BillMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = useMemberContext();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { id: billId, consultancyId } = bill;
+  const isCancelled = bill.status === 'cancelled';
+
+  function showRefusal(title: string, message: string): Promise<unknown> {
+    return confirm({ title, message, confirmLabel: t('common.ok'), cancelLabel: null });
+  }
+
+  async function openForm(): Promise<void> {
+    const error = getBillEditError(bill);
+    if (error === null) navigation.navigate('BillForm', { billId });
+    else await showRefusal(t('bills.edit'), t(`bills.errors.${error}`));
+  }
+
+  function askToCancel(): Promise<boolean> {
+    return confirm({
+      title: t('bills.cancel.title', { number: bill.number }),
+      message: t('bills.cancel.message', {
+        name: farmer.name,
+        amount: format.formatMoney(bill.total),
+      }),
+      confirmLabel: t('bills.cancel.action'),
+      cancelLabel: t('bills.cancel.keep'),
+      isDestructive: true,
+    });
+  }
+
+  async function confirmCancellation(): Promise<void> {
+    const error = getBillCancelError(bill);
+    if (error === null && !(await askToCancel())) return;
+    const result = error ?? (await cancelBill(context, { billId }));
+    if (result === 'saved') showToast(t('bills.cancel.done'));
+    else await showRefusal(t('bills.cancel.action'), t(`bills.errors.${result}`));
+  }
+
+  return (
+    <MenuButton
+      title={bill.number}
+      actions={[
+        !isCancelled && { label: t('bills.edit'), icon: 'pencil-outline', onPress: openForm },
+        ...sharingActions,
+        {
+          label: t('bills.detail.openFarmer'),
+          icon: 'account-outline',
+          onPress: () => navigation.navigate('FarmerDetail', { farmerId: farmer.id }),
+        },
+        consultancyId !== null && {
+          label: t('bills.detail.openConsultancy'),
+          icon: 'handshake-outline',
+          onPress: () => navigation.navigate('ConsultancyDetail', { consultancyId }),
+        },
+        !isCancelled && {
+          label: t('bills.cancel.action'),
+          icon: 'cancel',
+          isDestructive: true,
+          onPress: confirmCancellation,
+        },
+      ]}
+    />
+  );
+}
