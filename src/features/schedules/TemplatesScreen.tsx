@@ -11,8 +11,9 @@ import {
   Skeleton,
   StackScreen,
 } from '@/components';
+import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useIsAdmin, useSyncEngine, useSyncState } from '@/session/hooks';
+import { useIsAdmin, useSyncEngine } from '@/session/hooks';
 import { usePagedQuery } from '@/store/useLocalQuery';
 
 import { searchTemplates, type TemplateFilter } from './templates/queries';
@@ -22,7 +23,7 @@ export function TemplatesScreen({ navigation }: RootScreenProps<'Templates'>): R
   const { t } = useTranslation();
   const engine = useSyncEngine();
   const isAdmin = useIsAdmin();
-  const isFirstSync = useSyncState((state) => state.isFirstSync);
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<TemplateFilter>('all');
   const templates = usePagedQuery(searchTemplates, { searchText, filter });
@@ -68,7 +69,7 @@ export function TemplatesScreen({ navigation }: RootScreenProps<'Templates'>): R
         hasFloatingButton
         query={templates}
         searchText={searchText}
-        empty={isFirstSync ? <Skeleton shape="cards" /> : emptyState}
+        empty={isFirstSyncRunning ? <Skeleton shape="cards" /> : emptyState}
         getKey={(template) => template.id}
         renderItem={(template) => <TemplateCard template={template} />}
         onRefresh={engine.syncNow}

@@ -18,8 +18,6 @@ export interface DayLabel {
 interface ScheduleText {
   formatDay: (timeline: Timeline, date: CalendarDate) => DayLabel;
   /** `path` is undefined while it loads. */
-  formatVariantName: (path: VariantPath | null | undefined) => string;
-  /** For a row that shows the pack below the name. */
   formatNameAndPack: (path: VariantPath | null | undefined) => { name: string; pack: string };
   formatPreHarvestCheck: (check: PreHarvestCheck) => string;
 }
@@ -27,11 +25,6 @@ interface ScheduleText {
 export function useScheduleText(): ScheduleText {
   const { t } = useTranslation();
   const format = useFormat();
-
-  function formatVariantName(path: VariantPath | null | undefined): string {
-    if (path === undefined) return '…';
-    return path === null ? t('schedules.line.unknownProduct') : getVariantName(path);
-  }
 
   return {
     formatDay(timeline, date) {
@@ -48,10 +41,11 @@ export function useScheduleText(): ScheduleText {
         detail: format.formatDayAnchor(dayNumber, timeline.anchorType),
       };
     },
-    formatVariantName,
     formatNameAndPack(path) {
-      const { label = '', packSize = '' } = path?.variant ?? {};
-      if (!path || packSize === '') return { name: formatVariantName(path), pack: '' };
+      if (path === undefined) return { name: '…', pack: '' };
+      if (path === null) return { name: t('schedules.line.unknownProduct'), pack: '' };
+      const { label, packSize } = path.variant;
+      if (packSize === '') return { name: getVariantName(path), pack: '' };
       // A label such as "25 kg bag" describes the pack. Any other label is a brand.
       if (label.startsWith(packSize)) {
         return { name: getVariantName({ ...path, variant: { label: '', packSize } }), pack: label };

@@ -50,12 +50,13 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
   const { entryId, isSelected, isDisabled, onPress } = props;
   const content = (
     <View className="flex-1">
-      <View className="flex-row justify-between gap-3">
-        <Text weight={dose ? 'semibold' : 'regular'} className="flex-1">
+      {/* A dose that does not fit beside the name moves below it whole. */}
+      <View className="flex-row flex-wrap gap-x-3">
+        <Text weight={dose ? 'semibold' : 'regular'} className="shrink">
           {title}
         </Text>
         {dose ? (
-          <Text variant="strong" className="max-w-[45%] text-right">
+          <Text variant="strong" className="ml-auto shrink text-right">
             {dose}
           </Text>
         ) : null}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
 import type { Dosage, PrescriptionLine } from '@/domain/records';
+import { isSameCrop } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -19,10 +20,12 @@ interface DoseOfferProps {
   /** The schedule's lines. One of the same variant is more recent than any stored visit. */
   lines: PrescriptionLine[];
   visitId: string | null;
+  /** The crop of the visit's cycle, when it has one. */
+  crop: string | undefined;
 }
 
 /** Shows the variant's last dose and its source. Only a press puts it into the form. */
-export function DoseOffer({ form, lines, visitId }: DoseOfferProps): ReactElement | null {
+export function DoseOffer({ form, lines, visitId, crop }: DoseOfferProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const values = useWatch({ control: form.control });
@@ -43,6 +46,8 @@ export function DoseOffer({ form, lines, visitId }: DoseOfferProps): ReactElemen
     ownLine || !last
       ? t('schedules.offer.inSchedule')
       : joinParts([format.formatDate(last.visitDate), last.farmerName, last.crop]);
+  const isOtherCrop = !ownLine && last?.crop && crop && !isSameCrop(last.crop, crop);
+  const warning = isOtherCrop ? t('schedules.offer.otherCrop') : null;
 
   function applyOffer(dosage: Dosage): void {
     for (const field of DOSAGE_FIELDS) {
@@ -53,7 +58,9 @@ export function DoseOffer({ form, lines, visitId }: DoseOfferProps): ReactElemen
 
   return (
     <Touchable
-      accessibilityLabel={`${t('schedules.offer.accessibilityLabel')}, ${doseText}, ${sourceText}`}
+      accessibilityLabel={[t('schedules.offer.accessibilityLabel'), doseText, sourceText, warning]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => applyOffer(offer)}
       className="flex-row items-center gap-3 rounded-card bg-primary-tint px-4 py-2.5"
     >
@@ -63,6 +70,11 @@ export function DoseOffer({ form, lines, visitId }: DoseOfferProps): ReactElemen
         </Text>
         <Text variant="strong">{doseText}</Text>
         <Text variant="secondary">{sourceText}</Text>
+        {warning ? (
+          <Text variant="label" color="danger">
+            {warning}
+          </Text>
+        ) : null}
       </View>
       <View className="min-h-10 flex-row items-center gap-1 rounded-full border border-primary bg-surface px-3.5">
         {isApplied && <Icon name="check" size={18} color="primary" />}

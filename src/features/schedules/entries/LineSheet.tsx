@@ -60,6 +60,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
   const preHarvestBanner = check && (
     <Banner tone={PRE_HARVEST_TONES[check.status]} message={formatPreHarvestCheck(check)} />
   );
+  const crop = timeline.kind === 'dates' ? timeline.cycle?.crop : undefined;
   const isNewVariant = !onRemove || variantId !== defaultValues.variantId;
 
   function changeVariant(nextVariantId: string): void {
@@ -102,7 +103,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
           ])}
           onPress={() => setIsPickerOpen(true)}
         />
-        {isNewVariant && <DoseOffer form={form} lines={lines} visitId={visitId} />}
+        {isNewVariant && <DoseOffer form={form} lines={lines} visitId={visitId} crop={crop} />}
         <DayField control={control} name="day" timeline={timeline} />
         {check?.status === 'inside' && preHarvestBanner}
         <DosageFields control={control} />

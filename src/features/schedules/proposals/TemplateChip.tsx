@@ -83,6 +83,7 @@ function TemplatePreview({ visit, cycle, template, onClose }: TemplatePreviewPro
   });
   const startDate = visit.visitDate;
   const endDate = addDays(startDate, (dayCount ?? 1) - 1);
+  const dayNumbers = [...template.lines, ...template.instructions].map((entry) => entry.dayNumber);
 
   const mismatches: string[] = [];
   if (!isSameCrop(template.crop, cycle.crop)) {
@@ -110,7 +111,14 @@ function TemplatePreview({ visit, cycle, template, onClose }: TemplatePreviewPro
         dayCount === null ? null : proposeTemplateSchedule(template, cycle, dayCount, context)
       }
       mismatches={mismatches}
-      emptyMessage={t('schedules.useTemplate.emptyMessage')}
+      emptyMessage={
+        dayNumbers.length === 0
+          ? ''
+          : t('schedules.useTemplate.emptyMessage', {
+              first: Math.min(...dayNumbers),
+              last: Math.max(...dayNumbers),
+            })
+      }
       onClose={onClose}
     >
       {field}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ValueRow } from '@/components';
+import { Text } from '@/components';
 import { createPurchaseList, type PurchaseInputs } from '@/domain/purchases';
 import type { PrescriptionLine } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,18 +18,24 @@ interface PurchaseTotalsProps {
 export function PurchaseTotals({ lines, inputs }: PurchaseTotalsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { formatVariantName } = useScheduleText();
+  const { formatNameAndPack } = useScheduleText();
   const paths = useVariantPaths(lines);
   return (
-    <View>
-      {createPurchaseList(lines, inputs).map(({ variantId, total }) => (
-        <ValueRow
-          key={variantId}
-          label={formatVariantName(paths.data?.[variantId])}
-          value={total ? format.formatQuantity(total) : t('schedules.purchase.noTotal')}
-          valueColor={total ? 'foreground' : 'secondary'}
-        />
-      ))}
+    <View className="gap-1.5">
+      {createPurchaseList(lines, inputs).map(({ variantId, total }) => {
+        const { name, pack } = formatNameAndPack(paths.data?.[variantId]);
+        return (
+          <View key={variantId} accessible className="flex-row gap-3">
+            <View className="flex-1">
+              <Text>{name}</Text>
+              {pack ? <Text variant="secondary">{pack}</Text> : null}
+            </View>
+            <Text variant={total ? 'strong' : 'secondary'} className="max-w-[45%] text-right">
+              {total ? format.formatQuantity(total) : t('schedules.purchase.noTotal')}
+            </Text>
+          </View>
+        );
+      })}
     </View>
   );
 }
