@@ -1,12 +1,17 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import { ChangePasswordScreen } from '@/features/auth/ChangePasswordScreen';
 import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
 import { BillFormScreen } from '@/features/bills/BillFormScreen';
 import { CollectDuesScreen } from '@/features/collections/CollectDuesScreen';
 import { ReceiptScreen } from '@/features/collections/ReceiptScreen';
 import { ReceivePaymentScreen } from '@/features/collections/ReceivePaymentScreen';
 import { StatementScreen } from '@/features/collections/StatementScreen';
+import { CatalogScreen } from '@/features/catalog/CatalogScreen';
+import { ProductFormScreen } from '@/features/catalog/ProductFormScreen';
+import { ClinicFormScreen } from '@/features/clinic/ClinicFormScreen';
+import { ClinicSettingsScreen } from '@/features/clinic/ClinicSettingsScreen';
 import { ConsultancyDetailScreen } from '@/features/consultancies/ConsultancyDetailScreen';
 import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormScreen';
 import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
@@ -17,6 +22,9 @@ import { TemplatesScreen } from '@/features/schedules/TemplatesScreen';
 import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
 import { VisitDetailScreen } from '@/features/visits/VisitDetailScreen';
 import { VisitFormScreen } from '@/features/visits/VisitFormScreen';
+import { SyncLogScreen } from '@/features/sync/SyncLogScreen';
+import { SyncStatusScreen } from '@/features/sync/SyncStatusScreen';
+import { TeamScreen } from '@/features/team/TeamScreen';
 
 import { stackOptions } from './options';
 import type { RootRoutes } from './routes';
@@ -44,6 +52,14 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="ReceivePayment" component={ReceivePaymentScreen} />
       <Stack.Screen name="Statement" component={StatementScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="SyncLog" component={SyncLogScreen} />
+      <Stack.Screen name="Catalog" component={CatalogScreen} />
+      <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+      <Stack.Screen name="ClinicSettings" component={ClinicSettingsScreen} />
+      <Stack.Screen name="ClinicForm" component={ClinicFormScreen} />
     </Stack.Navigator>
   );
 }

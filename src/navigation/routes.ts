@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { CalendarDate } from '@/domain/records';
+import type { CalendarDate, Language } from '@/domain/records';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -54,12 +54,15 @@ export type RootRoutes = {
   CollectDues: undefined;
 
   Catalog: undefined;
+  ProductForm: { typeName?: string };
   ClinicSettings: undefined;
+  ClinicForm: { section: 'profile' | 'billing' } | { section: 'reminder'; language: Language };
   Team: undefined;
   ChangePassword: undefined;
   Import: { kind: 'farmers' | 'catalog' };
   Export: undefined;
   SyncStatus: undefined;
+  SyncLog: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = StackScreenProps<AuthRoutes, Name>;

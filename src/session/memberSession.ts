@@ -33,7 +33,6 @@ export async function openMemberSession(
   const { member } = credentials;
   const database = await openMemberDatabase(services.sqlite, member.id);
   const context = { database, services, memberId: member.id, clinicId: member.clinicId };
-  const { store, setSyncState, dispose } = createMemberStore(context);
   let { refreshToken } = credentials;
   // A refresh can finish after the session has ended, when another member may be signed in.
   let isOpen = true;
@@ -50,6 +49,7 @@ export async function openMemberSession(
     },
   });
   const api = createApiClient(services.network, tokens);
+  const { store, setSyncState, dispose } = createMemberStore(context, api);
   const syncEngine = createSyncEngine({ context, api, tokens, onStateChange: setSyncState });
 
   async function stop(): Promise<void> {

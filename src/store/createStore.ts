@@ -1,9 +1,11 @@
 import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 
+import type { ApiClient } from '@/api/client';
 import type { MemberContext } from '@/database/types';
 import type { SyncState } from '@/sync/syncState';
 
 import { localApi } from './localApi';
+import { serverApi } from './serverApi';
 import { syncSlice } from './syncSlice';
 
 export interface RootState {
@@ -18,16 +20,20 @@ export interface MemberStore {
 }
 
 /** Each sign-in gets its own store, so no cached record outlives its member's session. */
-export function createMemberStore(context: MemberContext): MemberStore {
+export function createMemberStore(context: MemberContext, api: ApiClient): MemberStore {
   const store = configureStore({
-    reducer: { sync: syncSlice.reducer, [localApi.reducerPath]: localApi.reducer },
+    reducer: {
+      sync: syncSlice.reducer,
+      [localApi.reducerPath]: localApi.reducer,
+      [serverApi.reducerPath]: serverApi.reducer,
+    },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: context },
+        thunk: { extraArgument: { ...context, api } },
         // These development checks walk every cached row on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(localApi.middleware),
+      }).concat(localApi.middleware, serverApi.middleware),
   });
 
   const unsubscribe = context.database.subscribe((tableNames) => {
@@ -41,6 +47,7 @@ export function createMemberStore(context: MemberContext): MemberStore {
       unsubscribe();
       await Promise.all(store.dispatch(localApi.util.getRunningQueriesThunk()));
       store.dispatch(localApi.util.resetApiState());
+      store.dispatch(serverApi.util.resetApiState());
     },
   };
 }

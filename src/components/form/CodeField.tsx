@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
@@ -10,6 +10,8 @@ interface CodeFieldProps<Values extends FieldValues, Output> extends FieldProps<
   length: number;
   kind?: 'digits' | 'alphanumeric';
   autoFocus?: boolean;
+  /** Shown beside the error or hint. */
+  link?: ReactNode;
 }
 
 /** One transparent input covers the boxes, so that pasting and autofill work. */
@@ -28,7 +30,7 @@ export function CodeField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame {...field.frameProps} link={props.link}>
       <View>
         <View aria-hidden className="flex-row gap-1.5">
           {Array.from({ length }, (_, index) => (

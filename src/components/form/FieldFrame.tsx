@@ -25,6 +25,8 @@ interface FieldFrameProps {
   hint?: string;
   /** A form error's message: a translation key, or the result of formatFieldMessage. */
   errorMessage?: string;
+  /** A link beside the error or hint, such as "Forgot password". */
+  link?: ReactNode;
   className?: string;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -35,19 +37,14 @@ export function FieldFrame({
   label,
   hint,
   errorMessage,
+  link,
   className = '',
   children,
   ref,
 }: FieldFrameProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <View ref={ref} collapsable={false} className={`gap-1 ${className}`}>
-      {label ? (
-        <Text variant="label" weight="medium" className="px-1">
-          {label}
-        </Text>
-      ) : null}
-      {children}
+  const message = (
+    <>
       {errorMessage !== undefined && (
         <ErrorText>{translateFieldMessage(t, errorMessage)}</ErrorText>
       )}
@@ -56,6 +53,24 @@ export function FieldFrame({
           {hint}
         </Text>
       ) : null}
+    </>
+  );
+  return (
+    <View ref={ref} collapsable={false} className={`gap-1 ${className}`}>
+      {label ? (
+        <Text variant="label" weight="medium" className="px-1">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {link ? (
+        <View className="-mt-1 flex-row items-center gap-2 pr-1">
+          <View className="flex-1">{message}</View>
+          <View className="max-w-[50%]">{link}</View>
+        </View>
+      ) : (
+        message
+      )}
     </View>
   );
 }

@@ -46,6 +46,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
   prefix?: string;
   /** A unit as text, or a control such as a link button. */
   suffix?: ReactNode;
+  /** Shown beside the error or hint. */
+  link?: ReactNode;
   isLarge?: boolean;
   /** Runs on the return key instead of moving to the next field. */
   onSubmit?: () => unknown;
@@ -80,7 +82,7 @@ export function TextField<Values extends FieldValues, Output>(
   };
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame {...field.frameProps} link={props.link}>
       <View
         className={`flex-row items-center gap-2 bg-field pl-4 ${isPassword ? 'pr-1' : 'pr-4'} ${
           kind === 'multiline' ? 'rounded-card' : 'rounded-full'

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { z } from 'zod';
 
 import {
   Banner,
@@ -16,23 +15,19 @@ import {
   Text,
   TextField,
 } from '@/components';
-import { emailSchema } from '@/forms/fields';
 import { getErrorMessageKey } from '@/i18n/errorMessages';
 import { saveLanguage, useLanguage } from '@/i18n/language';
+import type { AuthScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/context';
 import { useSessionController, useSessionState } from '@/session/hooks';
 
 import { requestSignIn } from './requests';
+import { signInSchema } from './schemas';
 
 /** Keeps the Sign in button above the keyboard while the password has the focus. */
-const KEYBOARD_CLEARANCE = 140;
+const KEYBOARD_CLEARANCE = 160;
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'auth.passwordRequired'),
-});
-
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { network, secureStorage } = useServices();
@@ -40,7 +35,7 @@ export function SignInScreen(): ReactElement {
   const sessionState = useSessionState();
   const language = useLanguage();
   const expiredEmail = sessionState.status === 'signedOut' ? sessionState.expiredEmail : undefined;
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, getValues, setError, formState } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
@@ -81,16 +76,29 @@ export function SignInScreen(): ReactElement {
           kind="password"
           icon="lock-outline"
           label={t('auth.password')}
-          onSubmit={signIn}
+          onSubmit={formState.isSubmitting ? undefined : signIn}
+          link={
+            <Button
+              variant="link"
+              label={t('auth.forgotPassword')}
+              onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+            />
+          }
         />
         <Button
-          className="mt-2"
+          className="-mt-1.5"
           label={t('auth.signIn')}
           isLoading={formState.isSubmitting}
           onPress={() => signIn()}
         />
+        <Button
+          variant="link"
+          className="-mt-1.5"
+          label={t('auth.haveInvitation')}
+          onPress={() => navigation.navigate('AcceptInvitation')}
+        />
       </FieldGroup>
-      <View className="items-center px-gutter pt-6" style={{ paddingBottom: insets.bottom + 24 }}>
+      <View className="items-center px-gutter pt-2" style={{ paddingBottom: insets.bottom + 24 }}>
         <LanguageChips value={language} onChange={(next) => saveLanguage(secureStorage, next)} />
       </View>
     </KeyboardAwareScrollView>

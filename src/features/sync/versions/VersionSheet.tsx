@@ -1,0 +1,114 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BottomSheet, Card, SectionHeader, Text, ValueRow } from '@/components';
+
+import {
+  compareFields,
+  formatRecordTitle,
+  type FieldComparison,
+  type RecordVersions,
+} from './describeVersions';
+import type { FormatContext } from './valueFormatters';
+
+/** A longer value goes below its label instead of beside it. */
+const MAX_INLINE_LENGTH = 40;
+
+interface VersionValueProps {
+  label: string;
+  lines: string[];
+  /** The other version's lines. Those that it lacks are emphasised. */
+  otherLines: string[];
+  isKept?: boolean;
+}
+
+function VersionValue({ label, lines, otherLines, isKept }: VersionValueProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={`gap-0.5 rounded-xl px-3 py-2 ${isKept ? 'bg-primary-tint' : 'bg-warning-tint'}`}
+    >
+      <Text variant="caption" color={isKept ? 'primary' : 'warning'}>
+        {label}
+      </Text>
+      {lines.length === 0 && <Text color="secondary">{t('sync.values.empty')}</Text>}
+      {lines.map((line, index) => (
+        <Text key={index} selectable weight={otherLines.includes(line) ? 'regular' : 'semibold'}>
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function FieldValue({ field: { name, lines } }: { field: FieldComparison }): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`sync.fields.${name}`);
+  const value = lines.join('\n');
+  if (lines.length === 1 && value.length <= MAX_INLINE_LENGTH) {
+    return <ValueRow label={label} value={value} />;
+  }
+  return (
+    <View className="gap-0.5 py-0.5">
+      <Text color="secondary">{label}</Text>
+      {lines.map((line, index) => (
+        <Text key={index} selectable>
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface VersionSheetProps {
+  versions: RecordVersions;
+  context: FormatContext;
+  subtitle: string;
+  versionLabel: string;
+  keptLabel: string;
+  banner?: ReactNode;
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/** Shows a version field by field: first what differs from the kept version, then the rest. */
+export function VersionSheet({
+  versions,
+  context,
+  versionLabel,
+  keptLabel,
+  banner,
+  ...sheetProps
+}: VersionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const fields = compareFields(versions, context);
+  const sameFields = fields.filter((field) => field.keptLines === null);
+  const hasDifferences = sameFields.length < fields.length;
+
+  return (
+    <BottomSheet isOpen title={formatRecordTitle(versions, context)} {...sheetProps}>
+      {banner}
+      {fields.map(
+        ({ name, lines, keptLines }) =>
+          keptLines && (
+            <View key={name} className="gap-1.5">
+              <Text variant="label">{t(`sync.fields.${name}`)}</Text>
+              <VersionValue label={versionLabel} lines={lines} otherLines={keptLines} />
+              <VersionValue isKept label={keptLabel} lines={keptLines} otherLines={lines} />
+            </View>
+          ),
+      )}
+      {sameFields.length > 0 && (
+        <View className="gap-1">
+          {hasDifferences && <SectionHeader title={t('sync.version.unchanged')} />}
+          <Card>
+            {sameFields.map((field) => (
+              <FieldValue key={field.name} field={field} />
+            ))}
+          </Card>
+        </View>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { EntityName } from '@/domain/records';
+import { joinParts } from '@/domain/text';
+
+import { getEntityView, type FieldName } from './entityViews';
+import { readField } from './references';
+import type { FormatContext } from './valueFormatters';
+
+/** A version that the server does not hold, and the one that it does. */
+export interface RecordVersions {
+  entity: EntityName;
+  /** A whole record, or a payload that omits the fields it leaves unchanged. */
+  version: object;
+  keptVersion: object | null;
+}
+
+export interface FieldComparison {
+  name: FieldName;
+  lines: string[];
+  /** Null when the kept version has the same value or does not exist. */
+  keptLines: string[] | null;
+}
+
+/** "Visit · Ramesh Patil" */
+export function formatRecordTitle(
+  { entity, version, keptVersion }: RecordVersions,
+  context: FormatContext,
+): string {
+  const { titleFields, fields } = getEntityView(entity);
+  const record = { ...keptVersion, ...version };
+  const parts = titleFields.flatMap((name) => fields[name]?.(readField(record, name), context));
+  const unknownName = context.t('sync.values.unknown');
+  return joinParts([
+    context.t(`sync.entities.${entity}`),
+    ...parts.filter((part) => part !== unknownName),
+  ]);
+}
+
+/** Omits the fields that `version` lacks and those that are empty in both versions. */
+export function compareFields(
+  { entity, version, keptVersion }: RecordVersions,
+  context: FormatContext,
+): FieldComparison[] {
+  return Object.entries(getEntityView(entity).fields).flatMap(([name, formatValue]) => {
+    if (!(name in version)) return [];
+    const lines = formatValue(readField(version, name), context);
+    const keptLines = keptVersion ? formatValue(readField(keptVersion, name), context) : lines;
+    const isSame = lines.join('\n') === keptLines.join('\n');
+    if (isSame && lines.length === 0) return [];
+    return { name: name as FieldName, lines, keptLines: isSame ? null : keptLines };
+  });
+}
+
+/** Says in one line how a losing version relates to the record that was kept. */
+export function summarizeLoss(
+  versions: RecordVersions & { isDelete: boolean },
+  context: FormatContext,
+): string {
+  const { t } = context;
+  if (versions.keptVersion === null) return t('sync.version.recordGone');
+  if (versions.isDelete) return t('sync.version.deleteLost');
+  const labels = compareFields(versions, context)
+    .filter((field) => field.keptLines !== null)
+    .map((field) => t(`sync.fields.${field.name}`));
+  return labels.length === 0
+    ? t('sync.version.noDifference')
+    : t('sync.version.changedFields', { fields: labels.join(', ') });
+}
