@@ -14,8 +14,9 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
   const { t } = useTranslation();
   const actions = useVisitActions(detail);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { visit, cycle } = detail;
+  const { visit, farmer, cycle } = detail;
   const isPlanned = visit.status === 'planned';
+  const secondaryAction = isPlanned ? actions.markDone : actions.edit;
   // A template counts its days from a cycle.
   const canSaveAsTemplate = cycle !== null && getScheduleRange(visit) !== null;
 
@@ -33,8 +34,9 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
         <>
           <Button
             variant="outlined"
-            className="min-w-[30%] shrink"
-            {...(isPlanned ? actions.markDone : actions.edit)}
+            className="min-w-[34%] shrink"
+            label={secondaryAction.label}
+            onPress={secondaryAction.onPress}
           />
           <Button className="flex-1" {...(isPlanned ? actions.start : actions.sharePdf)} />
         </>
@@ -48,6 +50,7 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
         actions={[
           isPlanned && actions.edit,
           isPlanned && actions.sharePdf,
+          isPlanned && Boolean(farmer?.phone) && actions.shareAnotherWay,
           actions.planNext,
           canSaveAsTemplate && actions.saveAsTemplate,
           visit.status !== 'cancelled' && actions.cancel,

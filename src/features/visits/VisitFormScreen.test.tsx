@@ -60,6 +60,16 @@ test('failure case 21: pressing Save twice quickly stores one visit', async () =
   expect(await fetchServerRecords(consultant, 'visit')).toHaveLength(1);
 });
 
+test('a visit without a farmer is not saved', async () => {
+  const { consultant } = await createClinicWithFarmer();
+  const app = await openSignedInApp(consultant);
+  await app.press('New visit');
+
+  await app.press('Save');
+
+  expect(await app.findByRole('alert')).toHaveTextContent(/Choose a farmer/);
+});
+
 test('"Save and share" opens the share sheet when WhatsApp is not installed', async () => {
   const { app } = await openForm();
   app.device.sharing.isWhatsAppInstalled = false;

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
 import { useConfirm, useToast } from '@/components';
-import { createWhatsAppUrl } from '@/domain/phones';
 import { useApi, useMemberContext } from '@/session/hooks';
 
 import type { VisitDetail } from './detailQueries';
@@ -12,7 +11,6 @@ interface VisitSharing {
   sharePdf: (args: ShareVisitArgs) => Promise<void>;
   /** Resolves to false when a photo could not be downloaded. */
   sharePhotos: (detail: VisitDetail, photoKeys: readonly string[]) => Promise<boolean>;
-  openChat: (phone: string) => Promise<void>;
 }
 
 /** Each function tells the user why it could not share, also after its screen has closed. */
@@ -50,10 +48,5 @@ export function useVisitSharing(): VisitSharing {
     }
   }
 
-  async function openChat(phone: string): Promise<void> {
-    const isOpened = await context.services.sharing.openUrl(createWhatsAppUrl(phone));
-    if (!isOpened) showToast(t('visits.share.noWhatsApp'), 'info');
-  }
-
-  return { sharePdf, sharePhotos, openChat };
+  return { sharePdf, sharePhotos };
 }

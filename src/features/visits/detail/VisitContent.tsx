@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { Banner, Button, Card, EmptyState, ScrollContent, SectionHeader, Text } from '@/components';
 import { getScheduleRange } from '@/domain/schedule';
 import { ScheduleList } from '@/features/schedules/ScheduleList';
+import { useContactActions } from '@/hooks/useContactActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useSyncEngine } from '@/session/hooks';
 
 import type { VisitDetail } from '../detailQueries';
 import { isPdfOutdated } from '../revisions';
-import { useVisitSharing } from '../useVisitSharing';
 import type { VisitActions } from './useVisitActions';
 import { VisitLinks } from './VisitLinks';
 import { VisitPhotos } from './VisitPhotos';
@@ -27,8 +27,8 @@ export function VisitContent({ detail, actions }: VisitContentProps): ReactEleme
   const format = useFormat();
   const navigation = useNavigation();
   const engine = useSyncEngine();
-  const { openChat } = useVisitSharing();
   const { visit, farmer, cycle } = detail;
+  const { openChat } = useContactActions(farmer?.phone ?? '');
   const hasObservations = visit.observations !== '';
   const hasSchedule = getScheduleRange(visit) !== null;
   const hasPhotos = visit.photoKeys.length > 0;
@@ -57,30 +57,30 @@ export function VisitContent({ detail, actions }: VisitContentProps): ReactEleme
             className="shrink grow"
             icon="message-text-outline"
             label={t('visits.share.openChat')}
-            onPress={() => openChat(farmer.phone)}
+            onPress={openChat}
           />
           <Button
             variant="outlined"
             size="medium"
             className="shrink grow"
-            {...actions.shareAnotherWay}
+            {...(visit.status === 'planned' ? actions.edit : actions.shareAnotherWay)}
           />
         </View>
       ) : null}
 
       {hasObservations && (
-        <>
+        <View className="gap-1">
           <SectionHeader title={t('visits.observations')} />
           <Card variant="muted">
             <Text>{visit.observations}</Text>
           </Card>
-        </>
+        </View>
       )}
       {hasSchedule && (
-        <>
+        <View className="gap-1">
           <SectionHeader title={t('visits.detail.schedule')} />
           <ScheduleList schedule={visit} cycle={cycle} />
-        </>
+        </View>
       )}
       {hasPhotos && <VisitPhotos detail={detail} />}
       {!hasObservations && !hasSchedule && !hasPhotos && (

@@ -45,6 +45,7 @@ export function VisitSummary({ visit, cycle, consultantName }: VisitDetail): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const date = getLocalDate(visit.scheduledAt);
+  const dayNumber = cycle ? getDayNumber(cycle, date) : 0;
   const isCancelled = visit.status === 'cancelled';
   const color = isCancelled ? 'secondary' : 'inverse';
   return (
@@ -63,7 +64,7 @@ export function VisitSummary({ visit, cycle, consultantName }: VisitDetail): Rea
       </Text>
       {cycle && (
         <Text weight="medium" color={color}>
-          {`${format.formatDayNumber(getDayNumber(cycle, date))} ${format.formatDayAnchor(getDayNumber(cycle, date), cycle.anchorType)}`}
+          {`${format.formatDayNumber(dayNumber)} ${format.formatDayAnchor(dayNumber, cycle.anchorType)}`}
         </Text>
       )}
       <Text variant="secondary" color={color}>
