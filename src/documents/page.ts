@@ -2,7 +2,7 @@
 import { getTextColorOn, isHexColor } from '@/domain/colors';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { formatPhone } from '@/domain/phones';
-import type { Farmer } from '@/domain/records';
+import type { Clinic, Farmer } from '@/domain/records';
 import { createFileName, joinParts } from '@/domain/text';
 import { colors } from '@/theme/tokens';
 
@@ -21,11 +21,19 @@ interface Page {
   fileNameParts: string[];
 }
 
+export function getMonogram(clinicName: string): string {
+  return (clinicName.match(/\p{L}[\p{L}\p{M}]*/gu) ?? [])
+    .slice(0, 2)
+    .map((word) => word.charAt(0).toUpperCase())
+    .join('');
+}
+
+export function formatContactLine({ address, phone }: Pick<Clinic, 'address' | 'phone'>): string {
+  return joinParts([address.replace(/\s+/g, ' '), formatPhone(phone).replace(/ /g, '\u00A0')]);
+}
+
 /** An SVG fill is content, so iOS prints it where it would drop a background. */
 function renderMonogram(clinicName: string, brandColor: string): Html {
-  const initials = (clinicName.match(/\p{L}[\p{L}\p{M}]*/gu) ?? [])
-    .slice(0, 2)
-    .map((word) => word.charAt(0).toUpperCase());
   return html`<svg class="logo" width="68" viewBox="0 0 68 68">
     <rect width="68" height="68" rx="16" fill="${brandColor}" />
     <text
@@ -36,7 +44,7 @@ function renderMonogram(clinicName: string, brandColor: string): Html {
       font-weight="700"
       fill="${getTextColorOn(brandColor)}"
     >
-      ${initials}
+      ${getMonogram(clinicName)}
     </text>
   </svg>`;
 }
@@ -59,9 +67,7 @@ export function createPdfDocument(input: DocumentInput, locale: Locale, page: Pa
           ${logo}
           <div class="grow">
             <h1>${clinic.name}</h1>
-            <small
-              >${joinParts([clinic.address, formatPhone(clinic.phone).replace(/ /g, '\u00A0')])}</small
-            >
+            <small>${formatContactLine(clinic)}</small>
           </div>
           <div class="aside end">
             <p class="title">${page.title}</p>

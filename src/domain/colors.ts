@@ -5,6 +5,7 @@ import { darken, getContrast, mix, toHex } from 'color2k';
 const MIN_CONTRAST_RATIO = 4.5;
 const DARKENING_STEP = 0.02;
 const TINT_WHITE_WEIGHT = 0.9;
+const GRADIENT_SHADE_WEIGHT = 0.35;
 
 export function isHexColor(text: string): boolean {
   return /^#[0-9A-Fa-f]{6}$/.test(text);
@@ -14,6 +15,12 @@ export function isHexColor(text: string): boolean {
 export function getTextColorOn(backgroundColor: string): string {
   const isDark = getContrast('white', backgroundColor) >= getContrast('black', backgroundColor);
   return isDark ? 'white' : 'black';
+}
+
+/** The other stop is further from the text colour than `color`, so the contrast only rises. */
+export function createGradient(color: string): [string, string] {
+  const shade = getTextColorOn(color) === 'white' ? 'black' : 'white';
+  return [toHex(mix(color, shade, GRADIENT_SHADE_WEIGHT)), color];
 }
 
 export function createTint(color: string): string {

@@ -17,6 +17,8 @@ import { ConsultancyFormScreen } from '@/features/consultancies/ConsultancyFormS
 import { FarmerDetailScreen } from '@/features/farmers/FarmerDetailScreen';
 import { FarmerFormScreen } from '@/features/farmers/FarmerFormScreen';
 import { DueVisitsScreen } from '@/features/home/DueVisitsScreen';
+import { MonthEndScreen } from '@/features/reports/MonthEndScreen';
+import { ReportRecordsScreen } from '@/features/reports/ReportRecordsScreen';
 import { TemplateFormScreen } from '@/features/schedules/TemplateFormScreen';
 import { TemplatesScreen } from '@/features/schedules/TemplatesScreen';
 import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
@@ -60,6 +62,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ProductForm" component={ProductFormScreen} />
       <Stack.Screen name="ClinicSettings" component={ClinicSettingsScreen} />
       <Stack.Screen name="ClinicForm" component={ClinicFormScreen} />
+      <Stack.Screen name="MonthEnd" component={MonthEndScreen} />
+      <Stack.Screen name="ReportRecords" component={ReportRecordsScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { CalendarDate, Language } from '@/domain/records';
+import type { Figure, ReportFilter } from '@/features/reports/conditions';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -52,6 +53,9 @@ export type RootRoutes = {
   Receipt: { receiptId: string };
   Statement: { farmerId: string };
   CollectDues: undefined;
+
+  ReportRecords: { figure: Figure; filter: ReportFilter };
+  MonthEnd: { memberId: string | null };
 
   Catalog: undefined;
   ProductForm: { typeName?: string };

@@ -36,6 +36,16 @@ export const illustrationColors = {
 
 export const primaryGradient = [colors.primary, colors['primary-light']] as const;
 
+/** The colours that Clinic Settings offers for a clinic's brand. */
+export const brandSwatches = {
+  green: colors.primary,
+  teal: '#0B6E75',
+  blue: '#1D5A8F',
+  purple: '#6A3D8F',
+  red: '#A8233A',
+  orange: '#B5500B',
+} as const;
+
 export const radii = { card: 16, sheet: 24 } as const;
 
 export const sizes = { gutter: 20, touch: 48, field: 50 } as const;

@@ -1,0 +1,147 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ActionSheet,
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  PagedList,
+  SearchField,
+  Skeleton,
+  StackScreen,
+} from '@/components';
+import { SyncBanner } from '@/features/sync/SyncBanner';
+import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useIsAdmin, useMemberContext, useSyncEngine } from '@/session/hooks';
+import { useLocalQuery } from '@/store/useLocalQuery';
+
+import { CatalogTreeRow } from './CatalogTreeRow';
+import {
+  createNewChild,
+  createNewType,
+  createStoredItem,
+  type EditedItem,
+} from './forms/editedItem';
+import { ItemEditor } from './forms/ItemEditor';
+import { ItemMenu } from './ItemMenu';
+import { listProductTypes } from './queries';
+import type { CatalogRow } from './treeQueries';
+import { useCatalogTree } from './useCatalogTree';
+
+export function CatalogScreen({ navigation }: RootScreenProps<'Catalog'>): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  const { services } = useMemberContext();
+  const engine = useSyncEngine();
+  const isFirstSync = useIsFirstSyncRunning();
+  const { rows, searchText, setSearchText, setExpanded } = useCatalogTree();
+  const { data: types = [] } = useLocalQuery(listProductTypes);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [menuRow, setMenuRow] = useState<CatalogRow | null>(null);
+  const [editedItem, setEditedItem] = useState<EditedItem | null>(null);
+  const hasItems = types.length > 0;
+
+  // A new product or type may not match the search, so adding one ends the search.
+  function addProduct(typeName?: string): void {
+    setSearchText('');
+    navigation.navigate('ProductForm', { typeName });
+  }
+
+  function addType(): void {
+    setSearchText('');
+    setEditedItem(createNewType(services.createId()));
+  }
+
+  function addChild(parent: CatalogRow): void {
+    if (parent.level === 'productType') return addProduct(parent.record.name);
+    setExpanded(parent.record.id, true);
+    setEditedItem(createNewChild(parent, services.createId()));
+  }
+
+  const addProductAction = {
+    label: t('catalog.add.product'),
+    icon: 'plus',
+    onPress: () => addProduct(),
+  } as const;
+  const importAction = {
+    label: t('catalog.import'),
+    onPress: () => navigation.navigate('Import', { kind: 'catalog' }),
+  };
+  const emptyState = (
+    <EmptyState
+      illustration="catalog"
+      title={t(isAdmin ? 'catalog.empty.adminTitle' : 'catalog.empty.title')}
+      message={t(isAdmin ? 'catalog.empty.adminMessage' : 'catalog.empty.message')}
+      action={
+        isAdmin
+          ? addProductAction
+          : { label: t('catalog.refresh'), icon: 'refresh', onPress: engine.syncNow }
+      }
+      secondaryAction={isAdmin ? importAction : undefined}
+    />
+  );
+
+  return (
+    <StackScreen
+      title={t('catalog.title')}
+      headerRight={
+        isAdmin && (
+          <IconButton
+            icon="dots-vertical"
+            accessibilityLabel={t('common.moreActions')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+    >
+      {hasItems && (
+        <View className="px-gutter pb-1.5">
+          <SearchField
+            placeholder={t('catalog.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </View>
+      )}
+      <PagedList
+        query={rows}
+        searchText={hasItems ? searchText : ''}
+        header={<SyncBanner />}
+        getKey={(row) => row.record.id}
+        getItemType={(row) => row.level}
+        renderItem={(row) => (
+          <CatalogTreeRow
+            row={row}
+            onToggle={() => setExpanded(row.record.id, !row.isExpanded)}
+            onOpenMenu={isAdmin ? () => setMenuRow(row) : undefined}
+          />
+        )}
+        empty={isFirstSync ? <Skeleton shape="rows" /> : emptyState}
+        onRefresh={engine.syncNow}
+        hasFloatingButton={isAdmin}
+      />
+      {isAdmin && hasItems && <FloatingButton {...addProductAction} />}
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('catalog.title')}
+        actions={[
+          { label: t('catalog.add.productType'), icon: 'shape-plus-outline', onPress: addType },
+          { ...importAction, icon: 'tray-arrow-down' },
+        ]}
+      />
+      {menuRow && (
+        <ItemMenu
+          row={menuRow}
+          onEdit={() => setEditedItem(createStoredItem(menuRow, types))}
+          onAddChild={() => addChild(menuRow)}
+          onClose={() => setMenuRow(null)}
+        />
+      )}
+      {editedItem && <ItemEditor item={editedItem} onClose={() => setEditedItem(null)} />}
+    </StackScreen>
+  );
+}
