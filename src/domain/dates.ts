@@ -18,7 +18,7 @@ export interface InstantRange {
   end: Instant;
 }
 
-export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'financialYear'] as const;
+export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'lastSixMonths', 'financialYear'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -97,6 +97,8 @@ export function getPresetRange(preset: RangePreset, today: CalendarDate): DateRa
       return getMonthRange(today);
     case 'lastMonth':
       return getMonthRange(addMonths(today, -1));
+    case 'lastSixMonths':
+      return { startDate: getMonthRange(addMonths(today, -5)).startDate, endDate: today };
     case 'financialYear':
       return getFinancialYearRange(today);
   }

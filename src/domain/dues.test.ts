@@ -42,8 +42,8 @@ test.each([
   [90, 'days61To90'],
   [91, 'over90'],
 ])('%d days after the due date, a balance is in %s', (dayCount, bucket) => {
-  const bills = [buildDueBill({ paidAmount: 250_00 }), buildDueBill({ status: 'cancelled' })];
-  const totals = summarizeDuesByAge(bills, addDays('2027-03-01', dayCount));
+  const dues = [{ dueDate: '2027-03-01', billCount: 1, balance: 750_00 }];
+  const totals = summarizeDuesByAge(dues, addDays('2027-03-01', dayCount));
   expect(totals.filter((total) => total.billCount > 0)).toEqual([
     { bucket, billCount: 1, balance: 750_00 },
   ]);

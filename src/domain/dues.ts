@@ -1,6 +1,7 @@
-import { getBillBalance, getOutstandingBalance, isBillOverdue } from './bills';
+import { getBillBalance, isBillOverdue } from './bills';
 import { compareDates, countDaysBetween } from './dates';
 import { groupBy } from './groupBy';
+import { sumAmounts } from './money';
 import type { Bill, CalendarDate, MinorUnits } from './records';
 
 export type DueBill = Pick<Bill, 'status' | 'total' | 'paidAmount' | 'dueDate'>;
@@ -63,15 +64,20 @@ export function getAgeBucket(overdueDayCount: number): AgeBucket {
   return overdueDayCount <= 90 ? 'days61To90' : 'over90';
 }
 
-/** Returns every bucket, the empty ones too. */
+/** Takes the open bills' totals per due date. Returns every bucket, the empty ones too. */
 export function summarizeDuesByAge(
-  bills: readonly DueBill[],
+  totals: readonly { dueDate: CalendarDate; billCount: number; balance: MinorUnits }[],
   today: CalendarDate,
 ): AgeBucketTotal[] {
-  const openBills = bills.filter((bill) => getBillBalance(bill) > 0);
-  const billsByBucket = groupBy(openBills, (bill) => getAgeBucket(countOverdueDays(bill, today)));
+  const totalsByBucket = groupBy(totals, ({ dueDate }) =>
+    getAgeBucket(countDaysBetween(dueDate, today)),
+  );
   return AGE_BUCKETS.map((bucket) => {
-    const bucketBills = billsByBucket.get(bucket) ?? [];
-    return { bucket, billCount: bucketBills.length, balance: getOutstandingBalance(bucketBills) };
+    const bucketTotals = totalsByBucket.get(bucket) ?? [];
+    return {
+      bucket,
+      billCount: bucketTotals.reduce((sum, total) => sum + total.billCount, 0),
+      balance: sumAmounts(bucketTotals.map((total) => total.balance)),
+    };
   });
 }

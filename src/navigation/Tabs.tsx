@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillsScreen } from '@/features/bills/BillsScreen';
+import { CalendarScreen } from '@/features/calendar/CalendarScreen';
 import { FarmersScreen } from '@/features/farmers/FarmersScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
+import { ReportsScreen } from '@/features/reports/ReportsScreen';
 import { useCameraRecovery } from '@/features/visits/photos/useCameraRecovery';
 
 import type { TabRoutes } from './routes';
@@ -36,7 +38,9 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Farmers" component={FarmersScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Bills" component={BillsScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GradientFill, Text, Touchable } from '@/components';
+import { parseCalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/records';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+
+/** The state that the month grid and the week strip share. */
+export interface DaySelection {
+  selectedDate: CalendarDate;
+  visitDates: readonly CalendarDate[];
+  onSelect: (date: CalendarDate) => void;
+}
+
+interface DayCellProps {
+  date: CalendarDate;
+  isSelected: boolean;
+  hasVisits: boolean;
+  onPress: () => void;
+}
+
+export function DayCell({ date, isSelected, hasVisits, onPress }: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isToday = date === useToday();
+  const unselectedColor = isToday ? 'primary' : 'foreground';
+  const accessibilityLabel = [
+    isToday && t('common.today'),
+    format.formatLongDate(date),
+    t(hasVisits ? 'calendar.hasVisits' : 'calendar.hasNoVisits'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      className="h-touch w-full items-center gap-0.5 pt-0.5"
+    >
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-full ${isToday && !isSelected ? 'border border-primary' : ''}`}
+      >
+        {isSelected && <GradientFill />}
+        <Text
+          weight={isSelected || isToday ? 'bold' : 'medium'}
+          color={isSelected ? 'inverse' : unselectedColor}
+          maxFontSizeMultiplier={1.3}
+        >
+          {parseCalendarDate(date).getDate()}
+        </Text>
+      </View>
+      {hasVisits && <View className="h-1.5 w-1.5 rounded-full bg-primary-light" />}
+    </Touchable>
+  );
+}
