@@ -29,17 +29,22 @@ function buildAccount(name: string, role: MemberRole): NewAccount {
   return { name, role, email: `${randomUUID()}@example.com`, password: 'pomegranate-season' };
 }
 
+/** Returns an admin, then two consultants. */
+export function buildClinicAccounts(): NewAccount[] {
+  return [
+    buildAccount('Sneha Joshi', 'admin'),
+    buildAccount('Vikram Pawar', 'consultant'),
+    buildAccount('Imran Shaikh', 'consultant'),
+  ];
+}
+
 /** Creates a new clinic on the run's Django server. */
 export async function createTestClinic(
   options: { hasCatalog?: boolean; hasLogo?: boolean } = {},
 ): Promise<TestClinic> {
   const name = 'Green Valley Agri Clinic';
   const apiUrl = await getApiUrl();
-  const members = [
-    buildAccount('Sneha Joshi', 'admin'),
-    buildAccount('Vikram Pawar', 'consultant'),
-    buildAccount('Imran Shaikh', 'consultant'),
-  ];
+  const members = buildClinicAccounts();
   const accounts = await createTestServerControls(apiUrl).createClinic({ name, members });
   const [admin, consultant, colleague] = accounts as [TestAccount, TestAccount, TestAccount];
 
