@@ -172,3 +172,23 @@ test('a form keeps its typing when a colleague deletes the record', async () => 
   expect(await app.findByText(/your changes cannot be saved/)).toBeOnTheScreen();
   expect(app.getByLabelText('Village')).toHaveDisplayValue('Atpadi');
 });
+
+test('the draft of a deleted record is removed once the user has seen why', async () => {
+  const farmer = buildFarmer({ name: 'Ramesh Patil' });
+  await seedRecords(admin, { farmer: [farmer] });
+  const otherPhone = await openTestPhone(admin);
+  const app = await openSignedInApp(admin);
+  await openEditForm(app);
+  await app.fillField('Village', 'Atpadi');
+  await waitForDrafts(app, [{ village: 'Atpadi' }]);
+  await deleteFarmer(otherPhone, { farmerId: farmer.id });
+  await otherPhone.sync();
+  await app.findByText(/your changes cannot be saved/);
+  app.restart();
+
+  await app.press(/^Continue: /);
+  await app.findByText('This is no longer here');
+  await app.press('Back');
+
+  await waitForDrafts(app, []);
+});

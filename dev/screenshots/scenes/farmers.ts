@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { openFarmer } from '../farmerSteps';
 import type { Scene } from '../types';
 
@@ -82,6 +84,23 @@ export const scenes = [
       await press(t('farmers.archive.action'));
       await press(t('farmers.archive.action'));
       await capture('archived');
+    },
+  },
+  {
+    name: 'removed',
+    async run(steps) {
+      const { signIn, connectAs, press, waitForText, capture, t, sample } = steps;
+      await signIn();
+      await openFarmer(steps, sample.farmers.mahadev);
+      await press(t('farmers.detail.addPhone'));
+      const { http } = await connectAs('admin');
+      const op = { id: randomUUID(), entity: 'farmer', entityId: sample.farmers.mahadev.id };
+      const updatedAt = new Date().toISOString();
+      await http.post('/sync/ops', { ops: [{ ...op, op: 'delete', payload: {}, updatedAt }] });
+      await waitForText(t('errors.recordRemoved'));
+      await capture('form');
+      await press(t('common.back'));
+      await capture('detail');
     },
   },
   {

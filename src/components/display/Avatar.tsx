@@ -10,9 +10,10 @@ const SIZES = {
   huge: { className: 'h-20 w-20', textVariant: 'title' },
 } as const;
 
-/** The first letter of the first and last words, without Devanagari vowel signs. */
+/** The first letter of the first and last words, without vowel signs or a plot's name. */
 export function getInitials(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  const [personName = ''] = name.split(' · ');
+  const letters = personName.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
   const initials = letters.length > 1 ? [letters[0], letters[letters.length - 1]] : letters;
   return initials.join('').toUpperCase();
 }

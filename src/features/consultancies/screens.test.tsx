@@ -113,6 +113,17 @@ test('the detail says when the allowance is reached', async () => {
   expect(app.getByText(/Every included visit is done or planned/)).toBeOnTheScreen();
 });
 
+test('"Bill the fee" opens a bill for the fee', async () => {
+  const app = await openConsultancyDetail({ fee: 24_000_00 });
+
+  await app.press('Bill the fee');
+  await app.press(/^Save/);
+
+  await waitUntil(async () =>
+    expect(await fetchServerRecords(admin, 'bill')).toMatchObject([{ farmerId, total: 24_000_00 }]),
+  );
+});
+
 test('a draft becomes active from the footer', async () => {
   const app = await openConsultancyDetail({ status: 'draft' });
 

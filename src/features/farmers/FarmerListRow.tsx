@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, DayTag, ListRow, SyncTag, Text } from '@/components';
-import { getFarmerDisplayName } from '@/domain/farmers';
 import { getDayNumber } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,8 +15,9 @@ export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem):
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
-  const title = getFarmerDisplayName(farmer);
+  // A long name is cut short, so the plot leads the subtitle instead of ending the title.
   const subtitle = joinParts([
+    farmer.plotName,
     farmer.village,
     farmer.crop,
     farmer.areaAcres && format.formatArea(farmer.areaAcres),
@@ -25,7 +25,7 @@ export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem):
   const dayNumber = activeCycle && getDayNumber(activeCycle, today);
   const dueText = balance > 0 ? t('farmers.due', { amount: format.formatShortMoney(balance) }) : '';
   const accessibilityLabel = joinParts([
-    title,
+    farmer.name,
     subtitle,
     dayNumber !== null && format.formatDayNumber(dayNumber),
     dueText,
@@ -36,7 +36,7 @@ export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem):
   return (
     <ListRow
       leading={<Avatar name={farmer.name} />}
-      title={title}
+      title={farmer.name}
       subtitle={subtitle}
       accessibilityLabel={accessibilityLabel}
       trailing={

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, SyncTag, Text, useToast } from '@/components';
+import { Avatar, Button, SyncTag, Text } from '@/components';
 import { getFarmerDisplayName } from '@/domain/farmers';
-import { createCallUrl, createWhatsAppUrl, formatPhone } from '@/domain/phones';
+import { formatPhone } from '@/domain/phones';
 import { joinParts } from '@/domain/text';
+import { useContactActions } from '@/hooks/useContactActions';
 import { useFormat } from '@/hooks/useFormat';
-import { useServices } from '@/services/context';
 
 import type { FarmerRow } from './listQueries';
 
@@ -16,27 +16,11 @@ const BUTTON_PROPS = { variant: 'outlined', size: 'medium', className: 'flex-1' 
 
 function ContactButtons({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
-  const showToast = useToast();
-
-  async function openUrl(url: string, failureText: string): Promise<void> {
-    if (!(await sharing.openUrl(url))) showToast(failureText, 'danger');
-  }
-
+  const { startCall, openChat } = useContactActions(phone);
   return (
     <>
-      <Button
-        {...BUTTON_PROPS}
-        icon="phone"
-        label={t('common.call')}
-        onPress={() => openUrl(createCallUrl(phone), t('farmers.detail.cannotCall'))}
-      />
-      <Button
-        {...BUTTON_PROPS}
-        icon="whatsapp"
-        label={t('common.whatsApp')}
-        onPress={() => openUrl(createWhatsAppUrl(phone), t('farmers.detail.noWhatsApp'))}
-      />
+      <Button {...BUTTON_PROPS} icon="phone" label={t('common.call')} onPress={startCall} />
+      <Button {...BUTTON_PROPS} icon="whatsapp" label={t('common.whatsApp')} onPress={openChat} />
     </>
   );
 }

@@ -14,8 +14,9 @@ import {
   TabScreen,
 } from '@/components';
 import { SyncBanner } from '@/features/sync/SyncBanner';
+import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
 import type { TabScreenProps } from '@/navigation/routes';
-import { useIsAdmin, useSyncEngine, useSyncState } from '@/session/hooks';
+import { useIsAdmin, useSyncEngine } from '@/session/hooks';
 import { useLocalQuery, usePagedQuery } from '@/store/useLocalQuery';
 
 import { FarmerListRow } from './FarmerListRow';
@@ -25,7 +26,7 @@ export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactE
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const engine = useSyncEngine();
-  const isFirstSync = useSyncState((state) => state.isFirstSync && state.isSyncing);
+  const isFirstSync = useIsFirstSyncRunning();
   const [searchText, setSearchText] = useState('');
   const [isArchived, setIsArchived] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);

@@ -65,6 +65,16 @@ test('the form warns about a phone that another farmer has', async () => {
   expect(await app.findByText(/Ramesh Patil · Sangola has this number too/)).toBeOnTheScreen();
 });
 
+test('a farmer added from Home appears in the list', async () => {
+  const app = await openSignedInApp(admin);
+  await app.press('New farmer');
+
+  await app.fillField('Name', 'Balu More');
+  await app.press('Save');
+
+  expect(await app.findByRole('radio', { name: 'Active, 2' })).toBeOnTheScreen();
+});
+
 test('the detail shows an edit after it is saved', async () => {
   const app = await openMenu();
   await app.press('Edit farmer');

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { openSignedInApp } from '../../../tests/support/app';
 import {
@@ -66,7 +66,7 @@ test('Farmer Detail keeps the warning after the cycle is saved', async () => {
 
   await app.press('Save');
 
-  await waitFor(() => expect(app.queryByText('Edit season')).toBeNull());
+  await waitForElementToBeRemoved(() => app.queryByText('Edit season'));
   expect(await app.findByRole('button', { name: /Leafguard.*needs 14/ })).toBeOnTheScreen();
 });
 
