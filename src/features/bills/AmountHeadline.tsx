@@ -19,21 +19,23 @@ export function AmountHeadline({
   isStruckOut = false,
   children,
 }: AmountHeadlineProps): ReactElement {
-  const format = useFormat();
+  const amountText = useFormat().formatMoney(amount);
   return (
-    <View className="items-center">
-      <Text variant="secondary" className="text-center">
-        {caption}
-      </Text>
-      <Text
-        variant="display"
-        color={isStruckOut ? 'secondary' : 'foreground'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className={isStruckOut ? 'line-through' : ''}
-      >
-        {format.formatMoney(amount)}
-      </Text>
+    <View>
+      <View accessible aria-label={`${caption}, ${amountText}`} className="items-center">
+        <Text variant="secondary" className="text-center">
+          {caption}
+        </Text>
+        <Text
+          variant="display"
+          color={isStruckOut ? 'secondary' : 'foreground'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className={isStruckOut ? 'line-through' : ''}
+        >
+          {amountText}
+        </Text>
+      </View>
       <View className="flex-row flex-wrap justify-center gap-1">{children}</View>
     </View>
   );
