@@ -320,6 +320,6 @@ CREATE TABLE `visits` (
 	`lines` text NOT NULL
 );
 
-CREATE INDEX `visitsByFarmer` ON `visits` (`farmerId`,`scheduledAt`);
+CREATE INDEX `visitsByFarmer` ON `visits` (`farmerId`,`scheduledAt`,`status`,`scheduleEndDate`);
 CREATE INDEX `visitsByTime` ON `visits` (`scheduledAt`,`status`,`visitType`,`memberId`);
 CREATE INDEX `visitsByConsultancy` ON `visits` (`consultancyId`,`scheduledAt`) WHERE "visits"."consultancyId" is not null;

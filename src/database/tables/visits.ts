@@ -32,7 +32,13 @@ export const visits = sqliteTable(
     lines: text({ mode: 'json' }).$type<Visit['lines']>().notNull(),
   },
   (table) => [
-    index('visitsByFarmer').on(table.farmerId, table.scheduledAt),
+    // The last two columns cover the list of farmers who are due for a visit.
+    index('visitsByFarmer').on(
+      table.farmerId,
+      table.scheduledAt,
+      table.status,
+      table.scheduleEndDate,
+    ),
     // Covers the calendar's dots and the report counts.
     index('visitsByTime').on(table.scheduledAt, table.status, table.visitType, table.memberId),
     index('visitsByConsultancy')
