@@ -3,9 +3,10 @@ import type { Scene } from '../types';
 export const scenes = [
   {
     name: 'month',
-    async run({ signIn, openTab, press, scrollBy, capture, t, sample }) {
+    async run({ signIn, openTab, press, waitForText, scrollBy, capture, t, sample }) {
       await signIn();
       await openTab(t('tabs.Calendar'));
+      await waitForText(t('calendar.filter.all'));
       await capture();
       await scrollBy(400);
       await capture('week-strip');

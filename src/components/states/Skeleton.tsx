@@ -59,8 +59,8 @@ export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
         <ContentLoader
           width={width}
           height={HEIGHT}
-          backgroundColor={colors.field}
-          foregroundColor={colors.outline}
+          backgroundColor={colors.outline}
+          foregroundColor={colors.field}
         >
           {SHAPES[shape](width)}
         </ContentLoader>

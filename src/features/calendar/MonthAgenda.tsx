@@ -60,7 +60,6 @@ export function MonthAgenda({
   const selection = { selectedDate, visitDates, onSelect };
   /** The scroll offset at which only the grid's last row is visible. */
   const collapseOffset = gridHeight - sizes.touch;
-  const dateText = format.formatLongDate(selectedDate);
   const newVisitAction = {
     label: t('visits.new'),
     icon: 'plus',
@@ -79,10 +78,7 @@ export function MonthAgenda({
         <PanelEdge />
       </View>
       <View className="pb-1">
-        <SectionHeader
-          title={dateText}
-          action={dayVisits.data?.length ? newVisitAction : undefined}
-        />
+        <SectionHeader title={format.formatLongDate(selectedDate)} action={newVisitAction} />
         <View className="flex-row flex-wrap gap-x-2">
           <ConsultantFilter memberId={memberId} onChange={onMemberChange} />
           {selectedDate !== today && (

@@ -27,7 +27,7 @@ export function VisitCard({ summary }: { summary: VisitSummary }): ReactElement 
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
       className="flex-row items-center gap-3"
     >
-      <View className="min-w-11 items-center">
+      <View className="min-w-12 items-center">
         {/* The digits and the part of the day each take a line, in the language's own order. */}
         {time.split(' ').map((word) =>
           word.includes(':') ? (

@@ -20,6 +20,8 @@ const TITLED_ROUTES = [
   'CycleForm',
   'ConsultancyForm',
   'TemplateForm',
+  'ProductForm',
+  'ClinicForm',
 ] as const;
 
 interface DraftRowProps {

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 
 import { farmers } from '@/database/tables/farmers';
 import { seasonCycles } from '@/database/tables/seasonCycles';
@@ -21,8 +21,8 @@ export interface DueFarmer {
 }
 
 /**
- * Lists the farmers in an active season whose schedule is ending, ended or absent, latest end
- * first. A visit planned for today or later excludes a farmer; a missed one does not.
+ * Lists the farmers in an active season whose schedule is ending, ended or absent, with the end
+ * nearest to today first. A visit planned for today or later excludes a farmer; a missed one does not.
  */
 export async function listDueFarmers(
   { database }: MemberContext,
@@ -35,6 +35,7 @@ export async function listDueFarmers(
   );
   const scheduleEndDate = sql<CalendarDate | null>`max(${visits.scheduleEndDate}) filter (where ${isDone})`;
   const lastVisitAt = sql<Instant | null>`max(${visits.scheduledAt}) filter (where ${isDone})`;
+  const daysFromToday = sql`abs(julianday(${scheduleEndDate}) - julianday(${today}))`;
   const activeFarmerIds = database
     .select({ farmerId: seasonCycles.farmerId })
     .from(seasonCycles)
@@ -53,7 +54,7 @@ export async function listDueFarmers(
         or(isNull(scheduleEndDate), lte(scheduleEndDate, addDays(today, DUE_LEAD_DAY_COUNT))),
       ),
     )
-    .orderBy(desc(scheduleEndDate), farmers.sortKey, id)
+    .orderBy(sql`${daysFromToday} nulls last`, farmers.sortKey, id)
     .limit(limit);
 
   const farmerIds = rows.map((row) => row.farmer.id);

@@ -36,7 +36,8 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
     value: Math.max(MIN_BAR_HEIGHT, Math.round((amount * PLOT_HEIGHT) / maxAmount)),
   }));
   const latestIndex = months.filter(({ month }) => month <= today).length - 1;
-  const columnWidth = Math.max(sizes.touch, Math.floor(viewportWidth / months.length));
+  const visibleCount = Math.min(months.length, Math.floor(viewportWidth / sizes.touch));
+  const columnWidth = visibleCount > 0 ? viewportWidth / visibleCount : sizes.touch;
   const spacing = columnWidth - BAR_WIDTH;
 
   function openPayments(month: CalendarMonth): void {
@@ -49,7 +50,7 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
   }
 
   function scrollToLatestMonth(): void {
-    const x = Math.max(0, (latestIndex + 1) * columnWidth - viewportWidth);
+    const x = Math.max(0, latestIndex + 1 - visibleCount) * columnWidth;
     scrollView.current?.scrollTo({ x, animated: false });
   }
 

@@ -1,0 +1,120 @@
+import { openSignedInApp, renderApp, signIn } from '../../../tests/support/app';
+import {
+  buildBill,
+  buildFarmer,
+  buildSeasonCycle,
+  buildVisit,
+  getDateFromToday,
+} from '../../../tests/support/builders';
+import { createTestClinic, type TestAccount } from '../../../tests/support/clinic';
+import { createTestDevice } from '../../../tests/support/device';
+import type { RecordSet } from '../../../tests/support/recordSet';
+import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
+import { waitUntil } from '../../../tests/support/waitUntil';
+
+let admin: TestAccount;
+let consultant: TestAccount;
+let farmerId: string;
+
+beforeEach(async () => {
+  ({ admin, consultant } = await createTestClinic());
+  const farmer = buildFarmer({ name: 'Ramesh Patil', phone: '9876543210' });
+  farmerId = farmer.id;
+  await seedRecords(admin, { farmer: [farmer] });
+});
+
+async function openHome(records: RecordSet = {}) {
+  await seedRecords(admin, records);
+  return openSignedInApp(admin);
+}
+
+async function openHomeWithDraft() {
+  const app = await openHome();
+  await app.press('New farmer');
+  await app.fillField('Name', 'Sunita More');
+  await app.press('Back');
+  await app.findByText('Discard your changes?');
+  app.restart();
+  return app;
+}
+
+test("today's visit card calls the farmer", async () => {
+  const app = await openHome({ visit: [buildVisit({ farmerId, memberId: admin.id })] });
+
+  await app.press('Call Ramesh Patil');
+
+  await waitUntil(() =>
+    expect(app.device.sharing.events).toEqual([
+      { type: 'url', url: expect.stringMatching(/^tel:.*9876543210$/) },
+    ]),
+  );
+});
+
+test('the overdue card opens the farmers to collect from', async () => {
+  const dates = { issueDate: getDateFromToday(-20), dueDate: getDateFromToday(-1) };
+  const app = await openHome({
+    bill: [buildBill({ farmerId, ...dates }), buildBill({ farmerId })],
+  });
+
+  await app.press('1 overdue bill, ₹1,000.00 to collect, ₹2,000.00 outstanding');
+
+  expect(await app.findByText('Ramesh Patil')).toBeOnTheScreen();
+});
+
+test('planning a visit takes the farmer off the due list', async () => {
+  const app = await openHome({ seasonCycle: [buildSeasonCycle({ farmerId })] });
+
+  await app.press('Plan a visit to Ramesh Patil');
+  await app.press('Save');
+
+  await waitUntil(async () =>
+    expect(await fetchServerRecords(admin, 'visit')).toMatchObject([{ status: 'planned' }]),
+  );
+  app.restart();
+  await app.findByText('No visits today');
+  await waitUntil(() => expect(app.queryByText('Due for a visit')).toBeNull());
+});
+
+test('a form that was open when the app was killed continues from Home', async () => {
+  const app = await openHomeWithDraft();
+
+  await app.press('Continue: Unfinished farmer · Sunita More');
+
+  expect(await app.findByDisplayValue('Sunita More')).toBeOnTheScreen();
+});
+
+test('a draft is discarded after confirmation', async () => {
+  const app = await openHomeWithDraft();
+
+  await app.press('Discard: Unfinished farmer · Sunita More');
+  await app.press('Discard');
+
+  await app.findByText('Draft discarded');
+  await waitUntil(() => expect(app.queryByText('Unfinished farmer')).toBeNull());
+});
+
+test("the admin's checklist marks the steps that are complete", async () => {
+  const app = await openHome();
+  expect(await app.findByLabelText('Add your farmers, Done')).toBeOnTheScreen();
+  expect(app.queryByLabelText('Add your products, Done')).toBeNull();
+});
+
+test('a consultant gets no checklist', async () => {
+  const app = await openSignedInApp(consultant);
+  await app.findByText('No visits today');
+  expect(app.queryByText('Set up your clinic')).toBeNull();
+});
+
+test('the first sync shows a skeleton instead of an empty day', async () => {
+  const device = createTestDevice({ apiUrl: admin.apiUrl });
+  const hold = device.network.holdNext('reply', '/sync/changes');
+  const app = renderApp(device);
+  await signIn(app, admin);
+  await hold.reached;
+
+  await waitUntil(() => expect(app.queryByText('No visits today')).toBeNull());
+  expect(app.getByLabelText('Loading')).toBeOnTheScreen();
+
+  hold.release();
+  expect(await app.findByText('No visits today')).toBeOnTheScreen();
+});
