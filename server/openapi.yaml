@@ -206,6 +206,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /exports/records:
+    get:
+      operationId: exportRecords
+      description: Return the member's farmers, and their visits, bills and payments
+        in the range.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - mr
+          - hi
+          type: string
+          default: en
+          minLength: 1
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+          default: Asia/Kolkata
+          maxLength: 64
+        description: An IANA name.
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: getHealth
@@ -215,6 +270,142 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /imports/catalog:
+    post:
+      operationId: importCatalog
+      description: Store the new rows of an .xlsx or .csv file atomically. Idempotent
+        on the rows.
+      parameters:
+      - in: query
+        name: dryRun
+        schema:
+          type: boolean
+          default: false
+        description: Report without storing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /imports/catalog/template:
+    get:
+      operationId: getCatalogTemplate
+      description: Return an empty workbook with the import's columns.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - mr
+          - hi
+          type: string
+          default: en
+          minLength: 1
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /imports/farmers:
+    post:
+      operationId: importFarmers
+      description: Store the new rows of an .xlsx or .csv file atomically. Idempotent
+        on the rows.
+      parameters:
+      - in: query
+        name: dryRun
+        schema:
+          type: boolean
+          default: false
+        description: Report without storing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /imports/farmers/template:
+    get:
+      operationId: getFarmerTemplate
+      description: Return an empty workbook with the import's columns.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - mr
+          - hi
+          type: string
+          default: en
+          minLength: 1
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: The request is refused.
           content:
@@ -1328,6 +1519,176 @@ components:
           maxLength: 254
       required:
       - email
+    ImportColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        letter:
+          type: string
+        heading:
+          type: string
+        sample:
+          type: string
+          description: The first value, or empty if the column has none.
+        field:
+          type: string
+          nullable: true
+      required:
+      - field
+      - heading
+      - index
+      - letter
+      - sample
+    ImportProblem:
+      type: object
+      properties:
+        code:
+          type: string
+          description: A stable identifier. Clients must accept new values.
+        row:
+          type: integer
+          nullable: true
+        column:
+          type: string
+          nullable: true
+        field:
+          type: string
+          nullable: true
+        value:
+          type: string
+        otherRow:
+          type: integer
+          nullable: true
+      required:
+      - code
+      - column
+      - field
+      - otherRow
+      - row
+      - value
+    ImportReport:
+      type: object
+      properties:
+        sheetName:
+          type: string
+          nullable: true
+        sheetNames:
+          type: array
+          items:
+            type: string
+        headerRow:
+          type: integer
+          nullable: true
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+        summary:
+          $ref: '#/components/schemas/ImportSummary'
+      required:
+      - columns
+      - headerRow
+      - problems
+      - rows
+      - sheetName
+      - sheetNames
+      - summary
+    ImportRow:
+      type: object
+      properties:
+        row:
+          type: integer
+        status:
+          enum:
+          - new
+          - new_balance
+          - existing
+          - ignored
+          - invalid
+          type: string
+        values:
+          type: object
+          additionalProperties:
+            type: string
+          description: The filled fields as they are stored. An ignored row has its
+            cells' text.
+          readOnly: true
+      required:
+      - row
+      - status
+      - values
+    ImportSummary:
+      type: object
+      properties:
+        newCount:
+          type: integer
+          description: The rows that add a record or a balance.
+        existingCount:
+          type: integer
+        ignoredCount:
+          type: integer
+        invalidCount:
+          type: integer
+        billCount:
+          type: integer
+        openingBalanceTotal:
+          type: string
+          format: decimal
+        skippedBalanceTotal:
+          type: string
+          format: decimal
+          description: The readable balances of the invalid rows.
+      required:
+      - billCount
+      - existingCount
+      - ignoredCount
+      - invalidCount
+      - newCount
+      - openingBalanceTotal
+      - skippedBalanceTotal
+    ImportUploadRequest:
+      type: object
+      properties:
+        language:
+          enum:
+          - en
+          - mr
+          - hi
+          type: string
+          default: en
+        timeZone:
+          type: string
+          minLength: 1
+          default: Asia/Kolkata
+          description: An IANA name.
+          maxLength: 64
+        file:
+          type: string
+          format: binary
+        sheetName:
+          type: string
+          minLength: 1
+        mapping:
+          type: string
+          description: 'Each column''s field, from column A. An empty item skips its
+            column: ,name,phone'
+          maxLength: 2000
+        skipsInvalidRows:
+          type: boolean
+          default: false
+          description: Store the valid rows of a file that has problems, instead of
+            refusing it.
+      required:
+      - file
     Instruction:
       type: object
       properties:

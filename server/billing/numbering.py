@@ -23,16 +23,26 @@ def format_next_bill_number(clinic: Clinic) -> str:
 
 
 def allocate_bill_number(lock: ClinicLock) -> str:
-    """Take the clinic's next number.
+    return allocate_bill_numbers(lock, 1)[0]
+
+
+def allocate_bill_numbers(lock: ClinicLock, count: int) -> list[str]:
+    """Take the clinic's next `count` numbers.
 
     It passes over a number that a bill already has: prefix A with 11 equals prefix A1 with 1.
     """
-    while True:
-        number = format_next_bill_number(lock.clinic)
-        lock.clinic.next_bill_no += 1
-        if not _is_number_taken(lock.clinic, number):
-            lock.save_record(lock.clinic)
-            return number
+    numbers: list[str] = []
+    while len(numbers) < count:
+        candidates = []
+        for _ in range(count - len(numbers)):
+            candidates.append(format_next_bill_number(lock.clinic))
+            lock.clinic.next_bill_no += 1
+        bills = Bill.objects.filter(clinic=lock.clinic, number__in=candidates)
+        taken_numbers = set(bills.values_list("number", flat=True))
+        numbers += [number for number in candidates if number not in taken_numbers]
+    if numbers:
+        lock.save_record(lock.clinic)
+    return numbers
 
 
 def reclaim_bill_number(lock: ClinicLock, number: str) -> bool:

@@ -4,15 +4,35 @@ from decimal import Decimal
 from django.db.models import Sum
 
 from billing.models import Bill, BillLine, BillStatus, Payment
-from billing.numbering import allocate_bill_number
+from billing.numbering import allocate_bill_number, allocate_bill_numbers
 from billing.totals import calculate_line_amount, calculate_totals, derive_status
 from clinics.locking import ClinicLock
 from common.error_codes import ErrorCode
 from common.errors import ApiError
+from common.models import INSERT_BATCH_SIZE
 
 
 def save_bill(lock: ClinicLock, bill: Bill, lines: Sequence[BillLine]) -> None:
     """Compute the bill's figures, number it if it has no number, and replace its lines."""
+    _compute_figures(bill, lines)
+    bill.number = bill.number or allocate_bill_number(lock)
+    lock.save_record(bill)
+    bill.lines.all().delete()
+    BillLine.objects.bulk_create(lines)
+
+
+def create_bills(lock: ClinicLock, new_bills: Sequence[tuple[Bill, Sequence[BillLine]]]) -> None:
+    """Do what `save_bill` does for many new bills, which take their numbers in order."""
+    numbers = allocate_bill_numbers(lock, len(new_bills))
+    for (bill, lines), number in zip(new_bills, numbers, strict=True):
+        _compute_figures(bill, lines)
+        bill.number = number
+    lock.create_records(Bill, [bill for bill, _ in new_bills])
+    all_lines = [line for _, lines in new_bills for line in lines]
+    BillLine.objects.bulk_create(all_lines, batch_size=INSERT_BATCH_SIZE)
+
+
+def _compute_figures(bill: Bill, lines: Sequence[BillLine]) -> None:
     if not lines:
         raise ApiError(ErrorCode.BILL_HAS_NO_LINES, "A bill needs a line.", field="lines")
     for position, line in enumerate(lines):
@@ -32,10 +52,6 @@ def save_bill(lock: ClinicLock, bill: Bill, lines: Sequence[BillLine]) -> None:
     bill.subtotal = totals.subtotal
     bill.total = totals.total
     bill.status = derive_status(bill.total, bill.paid_amount)
-    bill.number = bill.number or allocate_bill_number(lock)
-    lock.save_record(bill)
-    bill.lines.all().delete()
-    BillLine.objects.bulk_create(lines)
 
 
 def check_bill_edit(stored_bill: Bill, edited_bill: Bill) -> None:

@@ -1,13 +1,16 @@
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from functools import partial
+from typing import TypeVar
 from uuid import UUID
 
 from django.db import transaction
 
 from clinics.models import Clinic
-from common.models import SyncedModel
+from common.models import INSERT_BATCH_SIZE, SyncedModel
 from live.notifications import notify_changes
+
+RecordT = TypeVar("RecordT", bound=SyncedModel)
 
 
 class ClinicLock:
@@ -25,6 +28,12 @@ class ClinicLock:
         """Save `record` with a new version, so that phones pull it."""
         record.version = self.allocate_version()
         record.save()
+
+    def create_records(self, model: type[RecordT], records: Sequence[RecordT]) -> None:
+        """Insert new `records` in bulk, each with a version of its own."""
+        for record in records:
+            record.version = self.allocate_version()
+        model._default_manager.bulk_create(records, batch_size=INSERT_BATCH_SIZE)
 
 
 @contextmanager

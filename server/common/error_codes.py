@@ -65,3 +65,13 @@ class ErrorCode(StrEnum):
     IMAGE_TOO_LARGE = "image_too_large"
     TOO_MANY_PHOTOS = "too_many_photos"
     STORAGE_UNAVAILABLE = "storage_unavailable"
+
+    # Imports
+    FILE_TOO_LARGE = "file_too_large"
+    TOO_MANY_ROWS = "too_many_rows"
+    TOO_MANY_COLUMNS = "too_many_columns"
+    FILE_NOT_UTF8 = "file_not_utf8"
+    UNSUPPORTED_FILE = "unsupported_file"
+    MALFORMED_CSV = "malformed_csv"
+    FILE_EMPTY = "file_empty"
+    IMPORT_HAS_PROBLEMS = "import_has_problems"

@@ -6,6 +6,7 @@ from django.utils import timezone
 MAX_NAME_LENGTH = 200
 MAX_TEXT_LENGTH = 10_000
 MAX_LINE_ID_LENGTH = 64
+INSERT_BATCH_SIZE = 1000
 
 
 class SyncedModel(models.Model):

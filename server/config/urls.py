@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("media.urls")),
     path("", include("sync.urls")),
+    path("", include("spreadsheets.urls")),
 ]
 
 handler400 = "common.views.handle_bad_request"

@@ -1,18 +1,15 @@
-from collections.abc import Iterable
 from uuid import UUID
 
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import MultiPartParser
-from rest_framework.renderers import BaseRenderer
-from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
+from common.negotiation import JsonErrorNegotiation
 from common.serializers import ApiErrorSerializer, validate_data
 from media.selectors import create_not_found_error, find_visible_media
 from media.serializers import (
@@ -23,16 +20,6 @@ from media.serializers import (
 )
 from media.services import Upload, delete_media, store_upload
 from media.storage import read_file
-
-
-class JsonErrorNegotiation(DefaultContentNegotiation):
-    """Answers errors as JSON even when the request accepts only images."""
-
-    def select_renderer(
-        self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None
-    ) -> tuple[BaseRenderer, str]:
-        renderer = next(iter(renderers))
-        return renderer, renderer.media_type
 
 
 class MediaUploadView(APIView):

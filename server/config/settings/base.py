@@ -25,6 +25,7 @@ INSTALLED_APPS = [
     "billing",
     "media",
     "sync",
+    "spreadsheets",
     "operations",
 ]
 
@@ -81,6 +82,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "code_attempt": "10/min",
         "password_change": "10/min",
         "invitation": "60/hour",
+        "spreadsheet": "30/min",
     },
 }
 

@@ -32,6 +32,11 @@ PROTECTED_ENDPOINTS = {
     "POST team/invitations": (401, 201, 403, 403, 201, 401),
     "DELETE team/invitations/<uuid:invitation_id>": (401, 404, 403, 403, 204, 401),
     "POST team/invitations/<uuid:invitation_id>/resend": (401, 404, 403, 403, 200, 401),
+    "POST imports/farmers": (401, 200, 403, 403, 200, 401),
+    "POST imports/catalog": (401, 200, 403, 403, 200, 401),
+    "GET imports/farmers/template": (401, 200, 403, 403, 200, 401),
+    "GET imports/catalog/template": (401, 200, 403, 403, 200, 401),
+    "GET exports/records": (401, 200, 200, 200, 200, 401),
 }
 
 # The status of an empty request, which is the same with any token and with none.
@@ -78,7 +83,9 @@ def send_request(admin_phone, phone, visit):
         "invitation_id": invitation.json()["id"],
     }
     image = SimpleUploadedFile("photo.jpg", build_image())
+    spreadsheet = SimpleUploadedFile("rows.csv", b"Name\nNeem")
     json_bodies = {
+        "GET exports/records": {"startDate": "2025-01-01", "endDate": "2025-12-31"},
         "POST sync/ops": {"ops": []},
         "POST auth/change-password": {"currentPassword": PASSWORD, "newPassword": "guava-season"},
         "POST team/transfer": {
@@ -88,7 +95,11 @@ def send_request(admin_phone, phone, visit):
         "PATCH team/members/<uuid:member_id>": {"role": "admin"},
         "POST team/invitations": {"name": "B", "email": "b@example.com"},
     }
-    multipart_bodies = {"POST media": {"id": create_id(), "visitId": visit["id"], "file": image}}
+    multipart_bodies = {
+        "POST media": {"id": create_id(), "visitId": visit["id"], "file": image},
+        "POST imports/farmers": {"file": spreadsheet},
+        "POST imports/catalog": {"file": spreadsheet},
+    }
 
     def send(client, endpoint):
         method, route = endpoint.split()

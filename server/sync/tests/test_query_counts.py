@@ -4,6 +4,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from spreadsheets.tests.files import post_import, request_export
 from sync.registry import HANDLERS
 from sync.tests.payloads import (
     build_bill,
@@ -78,6 +79,32 @@ def test_transfer_query_count_does_not_grow_with_the_farmers(admin_phone, phone,
     body = {"fromMemberId": phone.member_id, "toMemberId": colleague_phone.member_id}
 
     assert count_queries(lambda: admin_phone.client.post("/team/transfer", body)) <= 28
+
+
+@pytest.mark.parametrize(("is_dry_run", "max_count"), [(True, 6), (False, 18)])
+def test_farmer_import_query_count_of_300_rows(admin_client, is_dry_run, max_count):
+    rows = [f"Farmer {index},500,10/01/2025" for index in range(300)]
+    content = "\n".join(["Name,Opening balance,Defoliation date", *rows])
+
+    query_count = count_queries(lambda: post_import(admin_client, content, is_dry_run=is_dry_run))
+
+    assert query_count <= max_count
+
+
+def test_catalog_import_query_count_of_300_rows(admin_client):
+    content = "\n".join(["Product", *(f"Product {index}" for index in range(300))])
+
+    assert count_queries(lambda: post_import(admin_client, content, kind="catalog")) <= 15
+
+
+def test_template_query_count(admin_client):
+    assert count_queries(lambda: admin_client.get("/imports/farmers/template")) <= 1
+
+
+def test_export_query_count_of_20_visits(phone, long_visit):
+    phone.push_all([build_op("visit", long_visit) for _ in range(20)])
+
+    assert count_queries(lambda: request_export(phone.client)) <= 8
 
 
 def test_upload_query_count(phone, visit):
