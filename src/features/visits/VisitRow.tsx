@@ -25,7 +25,7 @@ export function VisitRow({ visit, cycle }: VisitListItem): ReactElement {
   ]);
   const summary = joinParts([
     visit.visitType === 'call' && t('common.visitType.call'),
-    visit.lines.length > 0 && t('visits.productCount', { count: visit.lines.length }),
+    visit.lines.length > 0 && t('schedules.productCount', { count: visit.lines.length }),
     visit.observations.split('\n', 1)[0],
   ]);
   const subtitle = summary || format.formatTime(visit.scheduledAt);

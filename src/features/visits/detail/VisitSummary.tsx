@@ -49,14 +49,17 @@ export function VisitSummary({ visit, cycle, consultantName }: VisitDetail): Rea
   const isCancelled = visit.status === 'cancelled';
   const color = isCancelled ? 'secondary' : 'inverse';
   return (
-    <Card variant={isCancelled ? 'muted' : 'gradient'} className="gap-1">
+    <Card variant={isCancelled ? 'outlined' : 'gradient'} className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text variant="strong" color={color}>
           {t(`common.visitType.${visit.visitType}`)}
         </Text>
         <View className="flex-row gap-1.5">
           <SyncTag status={visit.syncStatus} />
-          <Tag tone="surface" label={t(`common.visitStatus.${visit.status}`)} />
+          <Tag
+            tone={isCancelled ? 'neutral' : 'surface'}
+            label={t(`common.visitStatus.${visit.status}`)}
+          />
         </View>
       </View>
       <Text variant="title" color={color}>
