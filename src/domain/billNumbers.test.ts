@@ -4,6 +4,7 @@ test.each([
   ['', 1, null],
   ['GV/2026-27/', 99_999, null],
   ['GV/2026-27/', 100_000, 'number_too_long'],
+  ['draft-', 1, 'reserved_prefix'],
   ['GV 27', 1, 'invalid_characters'],
   ['बिल', 1, 'invalid_characters'],
 ])('the prefix "%s" with the number %d gives %s', (prefix, nextBillNo, expected) => {

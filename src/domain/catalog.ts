@@ -15,7 +15,7 @@ export interface VariantNames {
   variant: Pick<Variant, 'label' | 'packSize'>;
 }
 
-function containsWords(text: string, words: string): boolean {
+export function containsWords(text: string, words: string): boolean {
   return ` ${text.toLowerCase()} `.includes(` ${words.toLowerCase()} `);
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, SyncTag, Tag, Text, Touchable } from '@/components';
+import { containsWords } from '@/domain/catalog';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -22,7 +23,7 @@ function useRowDetail(row: CatalogRow): string {
   if (row.level === 'variant') {
     const { label, packSize, price } = row.record;
     return joinParts([
-      packSize !== label && packSize,
+      !containsWords(label, packSize) && packSize,
       price !== null && format.formatShortMoney(price),
     ]);
   }
