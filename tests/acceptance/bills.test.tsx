@@ -67,7 +67,7 @@ test('acceptance 7: the Overdue filter lists an unpaid bill that was due yesterd
 
   await app.press('Overdue, 1');
 
-  await waitUntil(() => expect(app.queryByText('B-2')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('B-2')).not.toBeOnTheScreen());
   expect(app.getByText('B-1')).toBeOnTheScreen();
   expect(app.getByText('1 day overdue')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Card, SyncTag, Text } from '@/components';
 import { getBillBalance } from '@/domain/bills';
+import { countDaysBetween } from '@/domain/dates';
 import { countOverdueDays } from '@/domain/dues';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { useFormat } from '@/hooks/useFormat';
@@ -30,7 +31,12 @@ export function BillCard({ bill, farmer }: BillCardProps): ReactElement {
     : bill.lines.map((line) => line.description).join(', ');
   const balance = format.formatMoney(getBillBalance(bill));
   const totalText = t('bills.totalAmount', { amount: format.formatMoney(bill.total) });
-  const dueText = t('bills.dueOn', { date: format.formatRelativeDate(bill.dueDate, today) });
+  const isDueNearToday = Math.abs(countDaysBetween(today, bill.dueDate)) <= 1;
+  const dueText = t('bills.dueOn', {
+    date: isDueNearToday
+      ? format.formatRelativeDays(bill.dueDate, today)
+      : format.formatRelativeDate(bill.dueDate, today),
+  });
   const accessibilityLabel = [
     bill.number,
     title,
@@ -42,6 +48,7 @@ export function BillCard({ bill, farmer }: BillCardProps): ReactElement {
 
   return (
     <Card
+      className="py-3"
       accessibilityLabel={accessibilityLabel}
       onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
     >

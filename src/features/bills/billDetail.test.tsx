@@ -1,6 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { openSignedInApp, type TestApp } from '../../../tests/support/app';
+import { writeSyncValue } from '@/sync/syncValues';
+
+import { openSignedInApp, renderApp, type TestApp } from '../../../tests/support/app';
 import {
   findHeadline,
   openBillDetail,
@@ -9,6 +11,7 @@ import {
 } from '../../../tests/support/billScreens';
 import { buildBillLine, buildPayment } from '../../../tests/support/builders';
 import { createTestDevice } from '../../../tests/support/device';
+import { openTestPhone } from '../../../tests/support/phone';
 import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
 import { setTimeZone } from '../../../tests/support/timeZone';
 import { waitUntil } from '../../../tests/support/waitUntil';
@@ -30,11 +33,13 @@ async function pressMenuAction(app: TestApp, label: string) {
 test('a full cash payment takes 3 taps from Bill Detail', async () => {
   const scenario = await seedBill();
   const app = await openBillDetail(scenario);
-  const taps = ['Record payment', 'Full balance', 'Save payment'];
+  const pressSpy = jest.spyOn(fireEvent, 'press');
 
-  for (const label of taps) await app.press(label);
+  await app.press('Record payment');
+  await app.press('Full balance');
+  await app.press('Save payment');
 
-  expect(taps.length).toBeLessThanOrEqual(3);
+  expect(pressSpy).toHaveBeenCalledTimes(3);
   await waitUntil(async () =>
     expect(await fetchServerRecords(scenario.clinic.admin, 'payment')).toMatchObject([
       { amount: 1170_00, method: 'cash' },
@@ -85,7 +90,7 @@ test('failure case 21: two quick presses of Save payment make one payment', asyn
   fireEvent.press(saveButton);
 
   await waitUntil(() => expect(app.getAllByText(/taken by/)).toHaveLength(1));
-  await waitUntil(() => expect(app.queryByText('Pending')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('Pending')).not.toBeOnTheScreen());
   expect(await findHeadline(app, BALANCE_CAPTION, '₹670.00')).toBeOnTheScreen();
 });
 
@@ -98,7 +103,7 @@ test('a consultant is not offered the removal of a colleague’s payment', async
   await app.press('Actions for the payment of ₹500.00');
 
   await app.findByText('View and share receipt');
-  expect(app.queryByText('Remove payment')).toBeNull();
+  expect(app.queryByText('Remove payment')).not.toBeOnTheScreen();
 });
 
 describe('a payment that the server rejects', () => {
@@ -130,7 +135,7 @@ describe('a payment that the server rejects', () => {
     await app.press('Save payment');
 
     expect(await findHeadline(app, PAID_CAPTION, '₹1,170.00')).toBeOnTheScreen();
-    expect(app.queryByText('Not counted')).toBeNull();
+    expect(app.queryByText('Not counted')).not.toBeOnTheScreen();
   });
 });
 
@@ -141,8 +146,8 @@ test('a cancelled bill offers neither a payment nor a reminder', async () => {
   await app.press('Cancel bill');
 
   await app.findByText('Cancelled');
-  expect(app.queryByText('Record payment')).toBeNull();
-  expect(app.queryByText('Send reminder')).toBeNull();
+  expect(app.queryByText('Record payment')).not.toBeOnTheScreen();
+  expect(app.queryByText('Send reminder')).not.toBeOnTheScreen();
 });
 
 test('Cancel bill explains that the payments must go first', async () => {
@@ -174,4 +179,19 @@ test('a PDF that cannot be printed gets a message', async () => {
   app.device.printer.isFailing = true;
   await app.press('Share bill PDF');
   expect(await app.findByText(/^The PDF could not be shared/)).toBeOnTheScreen();
+});
+
+test('no reminder goes out while the first sync is unfinished', async () => {
+  const { database, device } = await openTestPhone((await seedBill()).clinic.consultant);
+  await database.transaction((transaction) => writeSyncValue(transaction, 'lastSyncedAt', null));
+  device.setOnline(false);
+  device.restart();
+  const app = renderApp(device);
+  await app.pressTab('Bills');
+  await app.press(/^B-1, /);
+
+  await app.press('Send reminder');
+
+  expect(await app.findByText(/^Your records are still arriving/)).toBeOnTheScreen();
+  expect(device.sharing.events).toEqual([]);
 });

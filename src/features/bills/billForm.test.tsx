@@ -58,7 +58,7 @@ test('a filled line collapses when another is added, and opens again on a press'
   const { app } = await openNewBillForm();
   await fillLine(app, FIELD_VISIT);
   await app.press('Add item');
-  expect(app.queryByDisplayValue('Field visit')).toBeNull();
+  expect(app.queryByDisplayValue('Field visit')).not.toBeOnTheScreen();
 
   await app.press('Edit Field visit, ₹1,000.00');
   expect(await app.findByDisplayValue('Field visit')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { sharePdf } from '@/documents/sharing';
 import { formatPhone } from '@/domain/phones';
 import type { Farmer } from '@/domain/records';
 import { useContactActions } from '@/hooks/useContactActions';
-import { useMemberContext } from '@/session/hooks';
+import { useMemberContext, useSyncState } from '@/session/hooks';
 
 import { sendReminder, type ReminderArgs, type SharingError } from './sharing';
 
@@ -14,6 +14,17 @@ interface PdfSharing {
   sharePdf: () => Promise<void>;
   /** For a menu. Empty without a phone, when sharePdf already opens the share sheet. */
   alternativeActions: SheetAction[];
+}
+
+/** Runs `share` unless the first sync is unfinished, when a balance may still lack payments. */
+function useCompleteRecordsGuard(): (share: () => Promise<void>) => Promise<void> {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isFirstSync = useSyncState((state) => state.isFirstSync);
+  return async (share) => {
+    if (isFirstSync) showToast(t('bills.sharing.firstSync'), 'info');
+    else await share();
+  };
 }
 
 /** Shares the document that `loadDocument` builds from the records at the time of the press. */
@@ -25,6 +36,7 @@ export function usePdfSharing(
   const { services } = useMemberContext();
   const showToast = useToast();
   const { openChat } = useContactActions(phone);
+  const runGuarded = useCompleteRecordsGuard();
 
   async function shareDocument(forceShareSheet: boolean): Promise<void> {
     try {
@@ -41,7 +53,7 @@ export function usePdfSharing(
     {
       label: t('bills.sharing.anotherWay'),
       icon: 'share-variant-outline',
-      onPress: () => shareDocument(true),
+      onPress: () => runGuarded(() => shareDocument(true)),
     },
     {
       label: t('bills.sharing.openChat'),
@@ -51,7 +63,7 @@ export function usePdfSharing(
     },
   ];
   return {
-    sharePdf: () => shareDocument(false),
+    sharePdf: () => runGuarded(() => shareDocument(false)),
     alternativeActions: phone === '' ? [] : alternativeActions,
   };
 }
@@ -60,8 +72,10 @@ export function useSendReminder(): (args: ReminderArgs) => Promise<void> {
   const { t } = useTranslation();
   const context = useMemberContext();
   const showToast = useToast();
-  return async (args) => {
-    const result = await sendReminder(context, args);
-    if (result !== 'opened') showToast(t(`bills.errors.${result}`), 'danger');
-  };
+  const runGuarded = useCompleteRecordsGuard();
+  return (args) =>
+    runGuarded(async () => {
+      const result = await sendReminder(context, args);
+      if (result !== 'opened') showToast(t(`bills.errors.${result}`), 'danger');
+    });
 }

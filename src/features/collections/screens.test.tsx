@@ -66,7 +66,7 @@ describe('Receive payment', () => {
     fireEvent.press(saveButton);
 
     await findHeadline(app, 'Received from Ramesh Patil', '₹500.00');
-    await waitUntil(() => expect(app.queryByText(/provisional/)).toBeNull());
+    await waitUntil(() => expect(app.queryByText(/provisional/)).not.toBeOnTheScreen());
     expect(await fetchServerRecords(admin, 'payment')).toHaveLength(1);
   });
 
@@ -79,7 +79,7 @@ describe('Receive payment', () => {
     expect(await printDocument(app, 'Share receipt')).toContain('This receipt is provisional');
 
     app.device.setOnline(true);
-    await waitUntil(() => expect(app.queryByText(/provisional/)).toBeNull());
+    await waitUntil(() => expect(app.queryByText(/provisional/)).not.toBeOnTheScreen());
     expect(await printDocument(app, 'Share receipt')).not.toContain('This receipt is provisional');
   });
 });
@@ -102,7 +102,7 @@ test('the statement PDF covers the chosen range', async () => {
   await app.press('From');
   await waitUntil(() => expect(app.device.datePicker.requests).toHaveLength(1));
   await app.press('Apply');
-  await waitUntil(() => expect(app.queryByText('Bill B-1')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('Bill B-1')).not.toBeOnTheScreen());
 
   const html = await printDocument(app, 'Share statement PDF');
 
