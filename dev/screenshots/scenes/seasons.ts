@@ -46,6 +46,8 @@ export const scenes = [
       await press(t('seasons.form.harvestDate'));
       await capture('form', { isFullHeight: true });
       await press(t('common.save'));
+      await capture('saved');
+      await press(t('common.ok'));
       await capture('detail');
     },
   },

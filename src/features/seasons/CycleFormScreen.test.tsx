@@ -61,12 +61,23 @@ test('an earlier harvest date lists the lines that are now inside their interval
   expect(await app.findByRole('button', { name })).toBeOnTheScreen();
 });
 
-test('Farmer Detail keeps the warning after the cycle is saved', async () => {
+test('saving an earlier harvest date names the affected products', async () => {
   const app = await advanceHarvestDate();
 
   await app.press('Save');
 
-  await waitForElementToBeRemoved(() => app.queryByText('Edit season'));
+  expect(await app.findByText(/Leafguard.*Review the schedule/)).toBeOnTheScreen();
+});
+
+test('Farmer Detail keeps the warning after the cycle is saved', async () => {
+  const app = await advanceHarvestDate();
+
+  await app.press('Save');
+  await waitForElementToBeRemoved(() =>
+    app.queryByText('Edit season', { includeHiddenElements: true }),
+  );
+  await app.press('OK');
+
   expect(await app.findByRole('button', { name: /Leafguard.*needs 14/ })).toBeOnTheScreen();
 });
 

@@ -6,6 +6,7 @@ import { Avatar, Button, FormScreen, ListRow, useConfirm, useToast } from '@/com
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
 import { useDraftForm } from '@/forms/useDraftForm';
+import { useToday } from '@/hooks/useToday';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useMemberContext } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -18,6 +19,7 @@ import {
   getStoredCycleValues,
   type CycleInput,
 } from './cycleSchema';
+import { checkUpcomingLines } from './preHarvestQueries';
 import { getCycleFormSource, listActiveCycles, type CycleFormSource } from './queries';
 
 interface CycleFormProps {
@@ -32,6 +34,7 @@ function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const today = useToday();
   const { farmer, editedCycle, latestCycle } = source;
   const [defaultValues] = useState(() =>
     editedCycle
@@ -51,6 +54,19 @@ function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
     });
   }
 
+  /** On a small screen the form's own warning can be out of view. */
+  async function reportIntervalConflicts(cycle: CycleInput): Promise<void> {
+    const { conflicts } = await checkUpcomingLines(context, { cycle, today });
+    if (conflicts.length === 0) return;
+    const products = [...new Set(conflicts.map((conflict) => conflict.variantName))].join(', ');
+    await confirm({
+      title: t('seasons.preHarvest.inside', { count: conflicts.length }),
+      message: t('seasons.preHarvest.review', { products }),
+      confirmLabel: t('common.ok'),
+      cancelLabel: null,
+    });
+  }
+
   async function submitCycle(input: CycleInput): Promise<void> {
     if (input.status === 'active' && !(await confirmActivation(input))) return;
     if ((await saveCycle(context, input)) === 'removed') {
@@ -59,6 +75,9 @@ function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
     }
     showToast(t('seasons.form.saved'));
     navigation.goBack();
+    if (input.expectedHarvestDate !== editedCycle?.expectedHarvestDate) {
+      await reportIntervalConflicts(input);
+    }
   }
 
   return (
