@@ -33,8 +33,9 @@ export const scenes = [
       await capture('full', { isFullHeight: true });
       await press(t('schedules.line.add'));
       await capture('picker');
-      await fill(t('schedules.picker.search'), sample.products.copper.name);
-      await press(sample.products.copper.name, { role: 'button' });
+      const { name, variantLabel } = sample.products.copper;
+      await fill(t('schedules.picker.search'), name);
+      await press(`${name}, ${variantLabel}`, { role: 'button' });
       await capture('new-line');
       await press(t('schedules.offer.accessibilityLabel'));
       await capture('line', { isFullHeight: true });

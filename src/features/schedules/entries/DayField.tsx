@@ -43,18 +43,11 @@ export function DayField<Values extends FieldValues, Output>({
   const label = t('schedules.day.number');
   return (
     <Stepper
-      label={label}
+      label={joinParts([label, dayLabel?.detail])}
       hint={t(`schedules.day.hint.${timeline.anchorType}`)}
       onStep={handleStep}
     >
-      <TextField
-        control={control}
-        name={name}
-        kind="signed"
-        label={label}
-        isLabelHidden
-        suffix={dayLabel?.detail}
-      />
+      <TextField control={control} name={name} kind="signed" label={label} isLabelHidden />
     </Stepper>
   );
 }

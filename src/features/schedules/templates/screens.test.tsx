@@ -6,6 +6,7 @@ import {
   buildVisit,
 } from '../../../../tests/support/builders';
 import type { TestAccount } from '../../../../tests/support/clinic';
+import { openMoreRow } from '../../../../tests/support/moreScreens';
 import { enterLeafguardLine, type FarmerClinic } from '../../../../tests/support/scheduleScreens';
 import { fetchServerRecords, seedRecords } from '../../../../tests/support/seed';
 import { createClinicWithFarmer, openVisitOfToday } from '../../../../tests/support/visitScreens';
@@ -19,8 +20,7 @@ beforeEach(async () => {
 
 async function openTemplates(account: TestAccount) {
   const app = await openSignedInApp(account);
-  await app.pressTab('More');
-  await app.press(/^Schedule templates/);
+  await openMoreRow(app, /^Schedule templates/);
   return app;
 }
 
