@@ -65,6 +65,13 @@ def test_prefix_and_number_above_16_characters_are_rejected(admin_phone):
     assert get_error_code(result) == "bill_number_too_long"
 
 
+def test_number_that_outgrew_16_characters_does_not_fail_other_edits(admin_phone, farmer):
+    admin_phone.edit_clinic(billPrefix="KRUSHI/2025-26/", nextBillNo=9)
+    admin_phone.create("bill", build_bill(farmer["id"]))
+
+    assert get_error_code(admin_phone.edit_clinic(name="Renamed")) == "accepted"
+
+
 def test_new_prefix_applies_to_a_bill_of_the_same_batch(admin_phone, farmer):
     clinic_op = build_edit_op("clinic", admin_phone.get_clinic(), {"billPrefix": "KC/"})
 

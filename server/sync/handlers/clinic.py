@@ -29,7 +29,11 @@ class ClinicHandler(EntityHandler[Clinic]):
     def save(self, op: Op, edit: Edit[Clinic]) -> None:
         clinic, stored = edit.row, op.lock.clinic
         clinic.next_bill_no = max(clinic.next_bill_no, stored.next_bill_no)
-        if format_next_bill_number(clinic).upper().startswith(DRAFT_PREFIX):
+        # Bills from other phones lengthen the number, which must not fail an edit of other fields.
+        is_renumbered = (
+            clinic.bill_prefix != stored.bill_prefix or clinic.next_bill_no > stored.next_bill_no
+        )
+        if is_renumbered and format_next_bill_number(clinic).upper().startswith(DRAFT_PREFIX):
             message = f"billPrefix cannot start with {DRAFT_PREFIX}, which marks unsynced bills."
             raise ApiError(ErrorCode.INVALID_FIELD, message, field="billPrefix")
         if clinic.logo_url is not None and clinic.logo_url != stored.logo_url:
