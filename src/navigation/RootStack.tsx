@@ -22,6 +22,8 @@ import { ReportRecordsScreen } from '@/features/reports/ReportRecordsScreen';
 import { TemplateFormScreen } from '@/features/schedules/TemplateFormScreen';
 import { TemplatesScreen } from '@/features/schedules/TemplatesScreen';
 import { CycleFormScreen } from '@/features/seasons/CycleFormScreen';
+import { ExportScreen } from '@/features/spreadsheets/ExportScreen';
+import { ImportScreen } from '@/features/spreadsheets/ImportScreen';
 import { VisitDetailScreen } from '@/features/visits/VisitDetailScreen';
 import { VisitFormScreen } from '@/features/visits/VisitFormScreen';
 import { SyncLogScreen } from '@/features/sync/SyncLogScreen';
@@ -64,6 +66,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ClinicForm" component={ClinicFormScreen} />
       <Stack.Screen name="MonthEnd" component={MonthEndScreen} />
       <Stack.Screen name="ReportRecords" component={ReportRecordsScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
     </Stack.Navigator>
   );
 }
