@@ -44,7 +44,11 @@ export function BillCard({ bill, farmer }: BillCardProps): ReactElement {
     t('bills.balanceAmount', { amount: balance }),
     totalText,
     dueText,
-  ].join(', ');
+    bill.syncStatus === 'pending' && t('common.pending'),
+    bill.syncStatus === 'failed' && t('common.syncFailed'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Card

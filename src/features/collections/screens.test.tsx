@@ -102,6 +102,7 @@ test('the statement PDF covers the chosen range', async () => {
   await app.press('From');
   await waitUntil(() => expect(app.device.datePicker.requests).toHaveLength(1));
   await app.press('Apply');
+  await app.findByText('Bill B-2');
   await waitUntil(() => expect(app.queryByText('Bill B-1')).not.toBeOnTheScreen());
 
   const html = await printDocument(app, 'Share statement PDF');
