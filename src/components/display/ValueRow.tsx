@@ -19,7 +19,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): 
       <Text variant={variant} color={isTotal ? 'foreground' : 'secondary'} className="max-w-[55%]">
         {label}
       </Text>
-      <Text variant={variant} color={valueColor} className="flex-1 text-right">
+      <Text variant={variant} color={valueColor} className="min-w-0 flex-1 text-right">
         {value}
       </Text>
     </View>

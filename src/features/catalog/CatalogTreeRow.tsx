@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, SyncTag, Tag, Text, Touchable } from '@/components';
-import { containsWords } from '@/domain/catalog';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
-import { getItemName } from './levels';
+import { getDistinctPackSize, getItemName } from './levels';
 import type { CatalogRow } from './treeQueries';
 
 const LEVEL_STYLES = {
@@ -21,11 +20,8 @@ function useRowDetail(row: CatalogRow): string {
   const { t } = useTranslation();
   const format = useFormat();
   if (row.level === 'variant') {
-    const { label, packSize, price } = row.record;
-    return joinParts([
-      !containsWords(label, packSize) && packSize,
-      price !== null && format.formatShortMoney(price),
-    ]);
+    const { price } = row.record;
+    return joinParts([getDistinctPackSize(row), price !== null && format.formatShortMoney(price)]);
   }
   const childCountText = t(`catalog.childCount.${row.level}`, { count: row.childCount });
   if (row.level !== 'subProduct') return childCountText;
@@ -45,7 +41,8 @@ function useStatusLabel({ record, inactiveAncestorName }: CatalogRow): string | 
   return inactiveAncestorName === null ? null : t('catalog.hidden');
 }
 
-function Chevron({ isExpanded, childCount }: CatalogRow): ReactElement {
+function RowIcon({ level, isExpanded, childCount }: CatalogRow): ReactElement {
+  if (level === 'variant') return <Icon name="package-variant-closed" color="primary-light" />;
   const name = isExpanded ? 'chevron-down' : 'chevron-right';
   return <Icon name={childCount === 0 ? 'circle-small' : name} color="secondary" />;
 }
@@ -67,22 +64,24 @@ export function CatalogTreeRow({ row, onToggle, onOpenMenu }: CatalogTreeRowProp
   const { level, record } = row;
   const { className, textVariant } = LEVEL_STYLES[level];
   const nameColor = level === 'productType' ? 'primary' : 'foreground';
-  const menuName = level === 'variant' ? joinParts([name, row.record.packSize]) : name;
+  const menuName = joinParts([name, getDistinctPackSize(row)]);
 
   const content = (
     <>
-      {level !== 'variant' && <Chevron {...row} />}
+      <RowIcon {...row} />
       <View className="flex-1">
         <Text variant={textVariant} color={statusLabel === null ? nameColor : 'secondary'}>
           {name}
         </Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
-      </View>
-      <View className="max-w-[45%] items-end gap-0.5">
-        {statusLabel !== null && (
-          <Tag label={statusLabel} tone={record.active ? 'neutral' : 'warning'} />
+        {(statusLabel !== null || record.syncStatus !== 'synced') && (
+          <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+            {statusLabel !== null && (
+              <Tag label={statusLabel} tone={record.active ? 'neutral' : 'warning'} />
+            )}
+            <SyncTag status={record.syncStatus} />
+          </View>
         )}
-        <SyncTag status={record.syncStatus} />
       </View>
     </>
   );

@@ -6,7 +6,7 @@ import { joinParts } from '@/domain/text';
 import { useMemberContext } from '@/session/hooks';
 
 import { setItemActive } from './commands';
-import { getItemName, LEVELS } from './levels';
+import { getDistinctPackSize, getItemName, LEVELS } from './levels';
 import { countAvailableVariants } from './queries';
 import type { CatalogRow } from './treeQueries';
 
@@ -59,7 +59,7 @@ export function ItemMenu({ row, onEdit, onAddChild, onClose }: ItemMenuProps): R
       title={name}
       subtitle={joinParts([
         t(`catalog.level.${level}`),
-        level === 'variant' && record.packSize,
+        getDistinctPackSize(row),
         inactiveAncestorName !== null && t('catalog.hiddenBy', { name: inactiveAncestorName }),
       ])}
       actions={[

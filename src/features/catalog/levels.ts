@@ -5,6 +5,7 @@ import { products } from '@/database/tables/products';
 import { productTypes } from '@/database/tables/productTypes';
 import { subProducts } from '@/database/tables/subProducts';
 import { variants } from '@/database/tables/variants';
+import { containsWords } from '@/domain/catalog';
 
 export type CatalogLevel = 'productType' | 'product' | 'subProduct' | 'variant';
 
@@ -55,4 +56,11 @@ export const LEVELS: Record<CatalogLevel, LevelDefinition> = {
 
 export function getItemName(item: CatalogItem): string {
   return item.level === 'variant' ? item.record.label : item.record.name;
+}
+
+/** A variant's pack size, unless its label already states it. Empty for the other levels. */
+export function getDistinctPackSize({ level, record }: CatalogItem): string {
+  return level === 'variant' && !containsWords(record.label, record.packSize)
+    ? record.packSize
+    : '';
 }

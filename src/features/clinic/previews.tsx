@@ -89,7 +89,7 @@ export function ReminderPreview({
   });
   return (
     <PreviewFrame label={t('clinic.preview.reminder')}>
-      <View className="ml-5 self-end rounded-card rounded-tr border border-primary-soft bg-primary-tint px-3.5 py-2.5">
+      <View className="max-w-[94%] self-end rounded-card rounded-tr border border-primary-soft bg-primary-tint px-3.5 py-2.5">
         <Text>{message}</Text>
       </View>
     </PreviewFrame>
