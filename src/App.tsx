@@ -34,6 +34,12 @@ export function App({ services }: { services: Services }): ReactElement {
     return () => void controller.close();
   }, [controller]);
 
+  /** The session's cache may hold the result that failed to render. */
+  async function reopenSession(): Promise<void> {
+    await controller.close();
+    await controller.restore();
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -42,7 +48,10 @@ export function App({ services }: { services: Services }): ReactElement {
             <SessionControllerContext value={controller}>
               <TodayProvider>
                 <StatusBar style="dark" />
-                <ErrorBoundary FallbackComponent={RenderFailure}>
+                <ErrorBoundary
+                  FallbackComponent={RenderFailure}
+                  onReset={() => void reopenSession()}
+                >
                   {(areFontsLoaded || fontError !== null) && <SessionNavigator />}
                 </ErrorBoundary>
               </TodayProvider>
