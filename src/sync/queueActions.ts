@@ -4,10 +4,10 @@ import { and, eq, gt } from 'drizzle-orm';
 import { getDefinition, type RecordReference } from '@/database/entities';
 import { mediaTransfers } from '@/database/tables/mediaTransfers';
 import { syncOps } from '@/database/tables/syncOps';
-import type { DatabaseReader, MemberContext } from '@/database/types';
+import type { MemberContext } from '@/database/types';
 
 import { hasFailed } from './backoff';
-import { discardRecordChanges, listDependants } from './discard';
+import { discardRecordChanges } from './discard';
 import { deleteMediaAfterCommit } from './mediaFiles';
 import { createDeletePayload, isRefused, listOps } from './opQueue';
 import { listQueueItems, type MediaQueueItem, type QueueItem } from './queueItems';
@@ -99,9 +99,4 @@ export function discardItem(context: MemberContext, item: QueueItem): Promise<vo
     const ops = await listOps(scope.transaction, item);
     if (ops.some(isRefused)) await discardRecordChanges(scope, item);
   });
-}
-
-/** Counts the other records that discardItem removes. */
-export async function countDependants(reader: DatabaseReader, item: QueueItem): Promise<number> {
-  return item.type === 'record' ? (await listDependants(reader, item)).length : 0;
 }

@@ -1,11 +1,11 @@
 import { findRecord } from '@/database/rows';
 import type { MemberContext } from '@/database/types';
-import type { EntityName, Farmer, Visit } from '@/domain/records';
+import type { Bill, EntityName, Farmer, Payment, Visit } from '@/domain/records';
 import { addDraftPhoto } from '@/sync/drafts';
 import { listQueueItems, type QueueItem } from '@/sync/queueItems';
 import { runWrite, type RecordInput, type WritableEntity } from '@/sync/writer';
 
-import { buildFarmer, buildVisit } from '../support/builders';
+import { buildBill, buildFarmer, buildPayment, buildVisit } from '../support/builders';
 import { createTestClinic, type TestClinic } from '../support/clinic';
 import { openTestPhone, type TestPhone } from '../support/phone';
 import { seedRecords } from '../support/seed';
@@ -88,4 +88,24 @@ export async function advanceClock(phone: TestPhone, durationMs: number): Promis
   await phone.engine.waitUntilIdle();
   await phone.device.clock.advance(durationMs);
   await phone.engine.waitUntilIdle();
+}
+
+/** The bill's total is 1,000. The admin's 800 arrives before the consultant's 700. */
+export async function rejectSecondPayment(): Promise<{
+  clinic: TestClinic;
+  phone: TestPhone;
+  bill: Bill;
+  firstPayment: Payment;
+  payment: Payment;
+}> {
+  const { clinic, phone, farmer } = await openPhoneWithFarmer();
+  const bill = buildBill({ farmerId: farmer.id });
+  await seedRecords(clinic.consultant, { bill: [bill] });
+  await phone.sync();
+  const firstPayment = buildPayment({ billId: bill.id, amount: 800_00 });
+  const payment = buildPayment({ billId: bill.id, amount: 700_00 });
+  await saveRecord(phone, 'payment', payment);
+  await seedRecords(clinic.admin, { payment: [firstPayment] });
+  await phone.sync();
+  return { clinic, phone, bill, firstPayment, payment };
 }

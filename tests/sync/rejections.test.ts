@@ -1,5 +1,6 @@
 import { findRecord } from '@/database/rows';
-import { countDependants, discardItem, retryItem } from '@/sync/queueActions';
+import { listDependants } from '@/sync/discard';
+import { discardItem, retryItem } from '@/sync/queueActions';
 import { listQueueItems } from '@/sync/queueItems';
 import { runWrite } from '@/sync/writer';
 
@@ -11,26 +12,13 @@ import {
   openPhoneWithFarmer,
   readFirstQueueItem,
   readVillage,
+  rejectSecondPayment,
   saveRecord,
   saveVisitWithPhoto,
   updateRecord,
 } from './helpers';
 
 const INVALID_PHONE = '12345';
-
-/** The bill's total is 1,000. The admin's 800 arrives before the consultant's 700. */
-async function rejectSecondPayment() {
-  const { clinic, phone, farmer } = await openPhoneWithFarmer();
-  const bill = buildBill({ farmerId: farmer.id });
-  await seedRecords(clinic.consultant, { bill: [bill] });
-  await phone.sync();
-  const firstPayment = buildPayment({ billId: bill.id, amount: 800_00 });
-  const payment = buildPayment({ billId: bill.id, amount: 700_00 });
-  await saveRecord(phone, 'payment', payment);
-  await seedRecords(clinic.admin, { payment: [firstPayment] });
-  await phone.sync();
-  return { clinic, phone, bill, firstPayment, payment };
-}
 
 /** The admin adds a visit before the consultant's delete of the farmer arrives. */
 async function rejectFarmerDelete() {
@@ -113,11 +101,14 @@ test('Discard removes a record that never reached the server, with its dependant
   const { visit } = await saveVisitWithPhoto(phone, farmer.id);
   await phone.sync();
   const item = await readFirstQueueItem(phone);
-  const dependantCount = await countDependants(phone.database, item);
+  const dependants = await listDependants(phone.database, {
+    entity: 'farmer',
+    entityId: farmer.id,
+  });
 
   await discardItem(phone, item);
 
-  expect(dependantCount).toBe(1);
+  expect(dependants).toEqual([{ entity: 'visit', entityId: visit.id }]);
   expect(await findRecord(phone.database, 'farmer', farmer.id)).toBeNull();
   expect(await findRecord(phone.database, 'visit', visit.id)).toBeNull();
   expect(await listQueueItems(phone.database)).toEqual([]);

@@ -84,17 +84,17 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
         <Section title={t('more.sections.clinic')}>
           <MenuRow
             icon="bottle-tonic-outline"
-            title={t('more.catalog')}
+            title={t('catalog.title')}
             onPress={() => navigation.navigate('Catalog')}
           />
           <MenuRow
             icon="playlist-check"
-            title={t('more.templates')}
+            title={t('schedules.templates.title')}
             onPress={() => navigation.navigate('Templates')}
           />
           <MenuRow
             icon="storefront-outline"
-            title={t('more.clinicSettings')}
+            title={t('clinic.title')}
             onPress={() => navigation.navigate('ClinicSettings')}
           />
           <MenuRow

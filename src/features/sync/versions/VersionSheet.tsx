@@ -27,9 +27,9 @@ function VersionValue({ label, lines, otherLines, isKept }: VersionValueProps): 
   const { t } = useTranslation();
   return (
     <View
-      className={`gap-0.5 rounded-xl px-3 py-2 ${isKept ? 'bg-primary-tint' : 'bg-warning-tint'}`}
+      className={`gap-2 rounded-xl px-3 py-2 ${isKept ? 'bg-primary-tint' : 'bg-warning-tint'}`}
     >
-      <Text variant="caption" color={isKept ? 'primary' : 'warning'}>
+      <Text variant="caption" color={isKept ? 'primary' : 'warning'} className="-mb-1.5">
         {label}
       </Text>
       {lines.length === 0 && <Text color="secondary">{t('sync.values.empty')}</Text>}
@@ -50,8 +50,10 @@ function FieldValue({ field: { name, lines } }: { field: FieldComparison }): Rea
     return <ValueRow label={label} value={value} />;
   }
   return (
-    <View className="gap-0.5 py-0.5">
-      <Text color="secondary">{label}</Text>
+    <View className="gap-2 py-0.5">
+      <Text color="secondary" className="-mb-1.5">
+        {label}
+      </Text>
       {lines.map((line, index) => (
         <Text key={index} selectable>
           {line}
