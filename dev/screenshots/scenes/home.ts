@@ -29,4 +29,12 @@ export const scenes = [
       await capture('discard-draft');
     },
   },
+  {
+    name: 'first-sync',
+    async run({ signIn, holdRequests, capture }) {
+      await holdRequests('/sync/changes');
+      await signIn();
+      await capture();
+    },
+  },
 ] satisfies Scene[];

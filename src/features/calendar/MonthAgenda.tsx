@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ import { sizes } from '@/theme/tokens';
 
 import { ConsultantFilter } from './ConsultantFilter';
 import { MonthGrid } from './MonthGrid';
-import { listDayVisits, listVisitDates } from './queries';
+import { listDayVisits, listVisitDates, type VisitSummary } from './queries';
 import { VisitCard } from './VisitCard';
 import { WeekStrip } from './WeekStrip';
 import { getGridRange } from './weeks';
@@ -48,6 +49,7 @@ export function MonthAgenda({
   const format = useFormat();
   const today = useToday();
   const isFirstSyncRunning = useIsFirstSyncRunning();
+  const list = useRef<FlashListRef<VisitSummary>>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [gridHeight, setGridHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -65,6 +67,11 @@ export function MonthAgenda({
     icon: 'plus',
     onPress: () => navigation.navigate('VisitForm', { date: selectedDate }),
   } as const;
+
+  function selectInWeek(date: CalendarDate): void {
+    list.current?.scrollToOffset({ offset: collapseOffset, animated: false });
+    onSelect(date);
+  }
 
   const header = (
     <>
@@ -110,6 +117,7 @@ export function MonthAgenda({
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
     >
       <PagedList
+        ref={list}
         query={dayVisits}
         isSpaced
         getKey={(summary) => summary.visit.id}
@@ -125,7 +133,7 @@ export function MonthAgenda({
       />
       {isCollapsed && (
         <View className="absolute inset-x-0 top-0">
-          <WeekStrip {...selection} />
+          <WeekStrip {...selection} onSelect={selectInWeek} />
           <PanelEdge />
         </View>
       )}

@@ -94,7 +94,14 @@ export function HomeScreen(): ReactElement {
       <Greeting />
       <ScrollContent onRefresh={engine.syncNow}>
         <SyncBanner />
-        {isFirstSyncRunning ? <HomeSkeleton /> : <HomeSections />}
+        {isFirstSyncRunning ? (
+          <>
+            <QuickActions />
+            <HomeSkeleton />
+          </>
+        ) : (
+          <HomeSections />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -22,7 +22,8 @@ export interface DueFarmer {
 
 /**
  * Lists the farmers in an active season whose schedule is ending, ended or absent, with the end
- * nearest to today first. A visit planned for today or later excludes a farmer; a missed one does not.
+ * nearest to today first. A visit planned for today or later excludes a farmer, but a missed
+ * visit does not.
  */
 export async function listDueFarmers(
   { database }: MemberContext,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
@@ -36,8 +36,8 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
     value: Math.max(MIN_BAR_HEIGHT, Math.round((amount * PLOT_HEIGHT) / maxAmount)),
   }));
   const latestIndex = months.filter(({ month }) => month <= today).length - 1;
-  const visibleCount = Math.min(months.length, Math.floor(viewportWidth / sizes.touch));
-  const columnWidth = visibleCount > 0 ? viewportWidth / visibleCount : sizes.touch;
+  const columnWidth = Math.max(sizes.touch, viewportWidth / months.length);
+  const latestMonthOffset = Math.max(0, (latestIndex + 1) * columnWidth - viewportWidth);
   const spacing = columnWidth - BAR_WIDTH;
 
   function openPayments(month: CalendarMonth): void {
@@ -50,9 +50,11 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
   }
 
   function scrollToLatestMonth(): void {
-    const x = Math.max(0, latestIndex + 1 - visibleCount) * columnWidth;
-    scrollView.current?.scrollTo({ x, animated: false });
+    scrollView.current?.scrollTo({ x: latestMonthOffset, animated: false });
   }
+
+  // The viewport's width and the content's size arrive in either order.
+  useEffect(scrollToLatestMonth, [latestMonthOffset]);
 
   return (
     <Card className="pb-2">
@@ -67,6 +69,7 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
       <ScrollView
         ref={scrollView}
         horizontal
+        persistentScrollbar
         className="-mx-2 mt-1"
         onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={scrollToLatestMonth}
@@ -75,7 +78,11 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
           className="flex-row overflow-hidden"
           style={{ height: PLOT_HEIGHT + 2 * LABEL_HEIGHT }}
         >
-          <View aria-hidden className="absolute inset-x-0" style={{ top: LABEL_HEIGHT }}>
+          <View
+            aria-hidden
+            className="absolute right-0"
+            style={{ top: LABEL_HEIGHT, left: spacing / 2 }}
+          >
             <BarChart
               data={bars.map(({ value }, index) => ({
                 value,
@@ -87,7 +94,7 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
               yAxisExtraHeight={0}
               barWidth={BAR_WIDTH}
               spacing={spacing}
-              initialSpacing={spacing / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={8}
               barBorderTopRightRadius={8}

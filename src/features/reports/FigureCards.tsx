@@ -48,7 +48,7 @@ export function AmountsCard({ filter, figures }: Report): ReactElement {
           </Text>
           <Icon name="chevron-right" color="inverse" />
         </View>
-        <Text variant="display" color="inverse" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="title" color="inverse" numberOfLines={1} adjustsFontSizeToFit>
           {format.formatMoney(figures.collected)}
         </Text>
       </FigureLink>

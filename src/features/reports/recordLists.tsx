@@ -38,7 +38,7 @@ function RecordRow({ farmer, subtitle, amount, onPress }: RecordRowProps): React
   const amountText = amount === undefined ? null : format.formatMoney(amount);
   return (
     <ListRow
-      leading={<Avatar name={farmer.name} />}
+      leading={amountText === null && <Avatar name={farmer.name} />}
       title={title}
       subtitle={subtitle}
       accessibilityLabel={joinParts([title, amountText, subtitle])}
