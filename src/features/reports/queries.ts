@@ -27,7 +27,7 @@ import {
 
 const TOP_PRODUCT_COUNT = 5;
 
-export interface MonthlyCollection {
+interface MonthlyCollection {
   month: CalendarMonth;
   amount: MinorUnits;
 }
@@ -39,7 +39,7 @@ export interface TopProduct {
 }
 
 /** An amount in minor units, or a count, per figure. */
-export type Figures = Record<Figure, number>;
+type Figures = Record<Figure, number>;
 
 export interface Report {
   filter: ReportFilter;

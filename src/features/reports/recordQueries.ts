@@ -40,7 +40,7 @@ export function listDoneVisits(
   });
 }
 
-export interface ConsultancyListItem {
+interface ConsultancyListItem {
   consultancy: Consultancy;
   farmer: FarmerName;
 }
@@ -71,7 +71,7 @@ export function listFigureBills(
     .limit(limit);
 }
 
-export interface PaymentListItem {
+interface PaymentListItem {
   payment: Payment;
   billNumber: string;
   farmer: FarmerName;
