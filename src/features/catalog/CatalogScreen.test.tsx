@@ -131,3 +131,12 @@ test('a deactivated product stays in the tree, where an admin reactivates it', a
 
   await waitUntil(() => expect(app.queryByText('Inactive')).toBeNull());
 });
+
+test('an admin opens the catalog import from the menu', async () => {
+  const { app } = await openAdminCatalog();
+
+  await app.press('More actions');
+  await app.press('Import from a spreadsheet');
+
+  expect(await app.findByRole('heading', { name: /Import.*catalog/ })).toBeOnTheScreen();
+});
