@@ -59,6 +59,8 @@ def _plan_rows(importer: Importer, rows: Sequence[ImportRow]) -> list[Problem]:
     for row in rows:
         if row.status == RowStatus.NEW:
             importer.plan_row(row)
+        elif row.status == RowStatus.INVALID:
+            importer.check_row(row)
     return [problem for row in rows for problem in row.problems]
 
 

@@ -35,6 +35,9 @@ class Importer(ABC):
     def plan_row(self, row: ImportRow) -> None:
         """Set the status of a row whose cells are valid, and add its defaults to its values."""
 
+    def check_row(self, row: ImportRow) -> None:  # noqa: B027
+        """Add the problems that depend on more than one cell, also to a row that has others."""
+
     @abstractmethod
     def save_records(self, lock: ClinicLock) -> None: ...
 

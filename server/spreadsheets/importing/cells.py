@@ -1,6 +1,7 @@
 """Parsers for a cell's text as people type it. Each returns None for a cell that means "none"."""
 
 import re
+import unicodedata
 from contextlib import suppress
 from datetime import date, datetime, timedelta
 from decimal import Decimal
@@ -77,9 +78,9 @@ def parse_language(text: str) -> str | None:
 
 def parse_phone(text: str) -> str | None:
     scalar = _normalize_scalar(text, ProblemCode.INVALID_PHONE)
-    if scalar in (None, "0"):
+    if scalar is None or scalar == "0":
         return None
-    if phone := normalize_phone(re.sub(r"\.0+$|[().]|^00(?=91)", "", scalar or "")):
+    if phone := normalize_phone(re.sub(r"\.0+$|[().]|^00(?=91)", "", scalar)):
         return phone
     raise CellError(ProblemCode.INVALID_PHONE)
 
@@ -89,14 +90,20 @@ def parse_amount(text: str) -> Decimal | None:
 
 
 def parse_area(text: str) -> Decimal | None:
+    # No orchard has thousands of acres, so the comma of "2,500" is probably a decimal comma.
+    if "," in text:
+        raise CellError(ProblemCode.BAD_GROUPING)
     return _parse_number(text, AREA_UNITS) or None
 
 
 def parse_count(text: str) -> int | None:
     number = _parse_number(text, None)
-    if number is not None and number != number.to_integral_value():
+    if number is None:
+        return None
+    # "2.000" may mean 2,000.
+    if number != number.to_integral_value() or str(number).endswith(".000"):
         raise CellError(ProblemCode.NOT_A_WHOLE_NUMBER)
-    return None if number is None else int(number)
+    return int(number)
 
 
 def parse_date(text: str) -> date | None:
@@ -121,7 +128,9 @@ def is_ambiguous_date(text: str) -> bool:
 def _normalize_scalar(text: str, error_code: ProblemCode) -> str | None:
     if len(text) > MAX_SCALAR_LENGTH:
         raise CellError(error_code)
-    unmarked_text = TEXT_MARKERS.sub("", text).translate(LATIN_DIGITS)
+    unmarked_text = TEXT_MARKERS.sub("", unicodedata.normalize("NFKC", text)).translate(
+        LATIN_DIGITS
+    )
     scalar = DASHES.sub("-", " ".join(unmarked_text.split()))
     if SCIENTIFIC_NUMBER.fullmatch(scalar):
         raise CellError(ProblemCode.SCIENTIFIC_NOTATION)

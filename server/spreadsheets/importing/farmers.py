@@ -69,21 +69,25 @@ class FarmerImporter(Importer):
         else:
             self._plan_new_farmer(row, key)
 
-    def save_records(self, lock: ClinicLock) -> None:
-        lock.create_records(Farmer, self.new_farmers)
-        lock.create_records(SeasonCycle, self.new_cycles)
-        create_bills(lock, self.new_bills)
-
-    def _plan_new_farmer(self, row: ImportRow, key: MatchKey) -> None:
+    def check_row(self, row: ImportRow) -> None:
         email = row.values.get("consultantEmail")
         if email is not None and email not in self.member_ids_by_email:
             row.add_problem(ProblemCode.UNKNOWN_CONSULTANT, "consultantEmail")
         if ANCHOR_TYPES.keys() <= row.values.keys():
             row.add_problem(ProblemCode.TWO_SEASON_DATES, "pruningDate")
         self._check_balance_date(row)
+
+    def save_records(self, lock: ClinicLock) -> None:
+        lock.create_records(Farmer, self.new_farmers)
+        lock.create_records(SeasonCycle, self.new_cycles)
+        create_bills(lock, self.new_bills)
+
+    def _plan_new_farmer(self, row: ImportRow, key: MatchKey) -> None:
+        self.check_row(row)
         if row.problems:
             return
 
+        email = row.values.get("consultantEmail")
         profile_fields = MODEL_ATTRIBUTES.keys() & row.values.keys()
         farmer = Farmer(
             clinic_id=self.clinic_id,

@@ -2,6 +2,7 @@
 
 import hashlib
 import json
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date
@@ -15,15 +16,14 @@ from common.error_codes import ErrorCode
 from spreadsheets.importing.cells import check_cell, is_ambiguous_date
 from spreadsheets.importing.fields import ImportField, ImportSchema
 from spreadsheets.importing.problems import CellError, Problem, ProblemCode
-from spreadsheets.reading.headings import normalize_heading
 from spreadsheets.reading.sheets import SheetRow
 from spreadsheets.reading.tables import Column, Table
 
 MAX_QUOTED_LENGTH = 60
-TOTAL_LABELS = {
-    *("total", "totals", "subtotal", "grandtotal", "totaldues", "totalamount", "totalbalance"),
-    *("एकूण", "एकुण", "एकूणबाकी", "बेरीज", "कुल", "योग", "कुलयोग"),
-}
+TOTAL_LABEL = re.compile(
+    r"\b(sub|grand)?totals?\b|(^|\s)(एकूण|एकुण|बेरीज)|^(कुल|योग|कुल योग|कुल बकाया)[\s:]*$", re.IGNORECASE
+)
+SEPARATOR_CHARACTERS = "-=_*`. "
 PROBLEM_CODES_BY_RULE: dict[str | None, ProblemCode] = {
     ErrorCode.TEXT_TOO_LONG: ProblemCode.TEXT_TOO_LONG,
     ErrorCode.AMOUNT_TOO_LARGE: ProblemCode.NUMBER_TOO_LARGE,
@@ -39,7 +39,7 @@ class RowStatus(StrEnum):
     # A stored farmer who gains only the opening balance.
     NEW_BALANCE = "new_balance"
     EXISTING = "existing"
-    # A total or a repeated header.
+    # A total, a separator line or a repeated header.
     IGNORED = "ignored"
     INVALID = "invalid"
 
@@ -81,7 +81,7 @@ def parse_rows(table: Table, schema: ImportSchema) -> list[ImportRow]:
     columns = {column.field: column for column in table.columns if column.field}
     rows = [ImportRow(source, columns) for source in table.rows]
     for row in rows:
-        if _is_repeated_header(row.source, table.header) or _is_total(row, schema):
+        if _is_decoration(row.source, table.header) or _is_total(row, schema):
             row.status = RowStatus.IGNORED
         elif row.number in table.overlong_row_numbers:
             row.add_problem(ProblemCode.EXTRA_CELLS, None)
@@ -104,15 +104,18 @@ def sum_opening_balances(rows: Iterable[ImportRow]) -> Decimal:
     return sum((row.values.get("openingBalance", 0) for row in rows), Decimal(0))
 
 
-def _is_repeated_header(source: SheetRow, header: SheetRow | None) -> bool:
-    return header is not None and source.cells == header.cells
+def _is_decoration(source: SheetRow, header: SheetRow | None) -> bool:
+    is_repeated_header = header is not None and source.cells == header.cells
+    return is_repeated_header or not "".join(source.cells).strip(SEPARATOR_CHARACTERS)
 
 
 def _is_total(row: ImportRow, schema: ImportSchema) -> bool:
     """A sum under the last row would otherwise be imported as a farmer who owes it."""
+    # A catalog has no sums, and "Total" is a product's name there.
+    if "openingBalance" not in schema.fields:
+        return False
     name = row.get_text(schema.required_field)
-    texts = [name] if name else row.source.cells
-    return any(normalize_heading(text) in TOTAL_LABELS for text in texts if text)
+    return any(TOTAL_LABEL.search(text) for text in ([name] if name else row.source.cells))
 
 
 def _parse_cells(row: ImportRow, schema: ImportSchema) -> None:
@@ -155,6 +158,7 @@ def _report_ambiguous_dates(rows: Sequence[ImportRow]) -> None:
     if evidence is None:
         return
     for row in rows:
-        for name, value in row.values.items():
+        for name, value in list(row.values.items()):
             if isinstance(value, date) and is_ambiguous_date(row.get_text(name)):
+                del row.values[name]
                 row.add_problem(ProblemCode.AMBIGUOUS_DATE, name, evidence.row_number)

@@ -6,7 +6,7 @@ from itertools import islice
 from typing import Any
 
 from openpyxl import load_workbook
-from openpyxl.cell.read_only import EMPTY_CELL
+from openpyxl.cell.read_only import EmptyCell
 
 from common.errors import ApiError
 from spreadsheets.reading.archive_limits import check_archive
@@ -24,6 +24,8 @@ Worksheet = Any
 Cell = Any
 
 EXCEL_ROW_COUNT = 1_048_576
+# A sheet counts as empty when it has no value down to this row.
+MAX_HEADER_ROW_NUMBER = 1_000
 # Stands for a formula whose result was not saved, in the form of Excel's error values.
 MISSING_RESULT = "#FORMULA!"
 FORMULA_TYPE = "f"
@@ -74,23 +76,27 @@ def _load_worksheets(content: bytes, *, data_only: bool) -> dict[str, Worksheet]
 
 
 def _score_worksheet(worksheet: Worksheet, heading_index: HeadingIndex) -> tuple[int, int]:
-    first_rows = islice(_iterate_texts(worksheet), HEADER_SEARCH_ROW_COUNT)
+    first_rows = islice(_iterate_texts(worksheet, MAX_HEADER_ROW_NUMBER), HEADER_SEARCH_ROW_COUNT)
     return score_best_header(collect_rows(first_rows), heading_index)
 
 
-def _iterate_cells(worksheet: Worksheet) -> Iterator[tuple[int, tuple[Cell, ...]]]:
+def _iterate_cells(
+    worksheet: Worksheet, max_row: int | None = None
+) -> Iterator[tuple[int, tuple[Cell, ...]]]:
     # Some programs declare too small a range, at which openpyxl would stop.
     worksheet.reset_dimensions()
-    rows = worksheet.iter_rows(max_col=MAX_COLUMN_COUNT + 1)
+    rows = worksheet.iter_rows(max_row=max_row, max_col=MAX_COLUMN_COUNT + 1)
     for number, cells in enumerate(rows, start=1):
         if number > EXCEL_ROW_COUNT:
             raise create_format_error()
-        if cells.count(EMPTY_CELL) < len(cells):
+        if set(map(type, cells)) != {EmptyCell}:
             yield number, cells
 
 
-def _iterate_texts(worksheet: Worksheet) -> Iterator[tuple[int, list[str]]]:
-    for number, cells in _iterate_cells(worksheet):
+def _iterate_texts(
+    worksheet: Worksheet, max_row: int | None = None
+) -> Iterator[tuple[int, list[str]]]:
+    for number, cells in _iterate_cells(worksheet, max_row):
         texts = ["" if cell.value is None else _format_cell(cell) for cell in cells]
         if any(texts):
             yield number, texts

@@ -85,6 +85,10 @@ def test_second_row_for_a_variant_is_a_problem(import_catalog):
     assert list_problems(report) == [("duplicate_variant", 3, "A")]
 
 
+def test_product_named_total_is_imported(import_catalog):
+    assert list_statuses(import_catalog("Product\nTotal")) == ["new"]
+
+
 def test_row_without_a_product_is_a_problem(import_catalog):
     report = import_catalog("Type,Product\nFungicide,")
 

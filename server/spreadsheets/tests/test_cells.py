@@ -23,6 +23,7 @@ def test_phone_forms(text):
     [
         *("124670.50", "1,24,670.50", "124,670.5", "₹1,24,670.50", "₹ 1,24,670.50"),
         *("Rs. 1,24,670.50/-", "INR 124670.5", "१,२४,६७०.५०", "124 670.50", "124670.50 Dr"),
+        "１２４６７０.５",
     ],
 )
 def test_amount_forms(text):
@@ -71,7 +72,9 @@ def test_area_may_name_its_unit():
         (cells.parse_amount, "2 lakh", "not_a_number"),
         (cells.parse_amount, "NaN", "not_a_number"),
         (cells.parse_area, "2 ha", "not_a_number"),
+        (cells.parse_area, "2,500", "bad_grouping"),
         (cells.parse_count, "2.5", "not_a_whole_number"),
+        (cells.parse_count, "2.000", "not_a_whole_number"),
         (cells.parse_date, "03/25/2025", "month_first_date"),
         (cells.parse_date, "31/02/2025", "invalid_date"),
         (cells.parse_date, "5/3", "invalid_date"),

@@ -121,6 +121,12 @@ def test_member_of_another_clinic_or_a_deactivated_one_is_unknown(preview_file, 
     assert list_problems(report) == [("unknown_consultant", 2, "B"), ("unknown_consultant", 3, "B")]
 
 
+def test_every_problem_of_a_row_is_reported_at_once(preview_file):
+    report = preview_file("Name,Phone,Consultant\nRamesh,123,nobody@example.com")
+
+    assert list_problems(report) == [("invalid_phone", 2, "B"), ("unknown_consultant", 2, "C")]
+
+
 def test_file_with_a_problem_stores_nothing(admin_client):
     response = post_import(admin_client, "Name,Phone\nRamesh,\nSunita,123")
 

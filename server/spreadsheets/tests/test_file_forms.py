@@ -101,8 +101,10 @@ def test_month_first_date_makes_the_other_dates_ambiguous(preview_file):
     assert list_problems(report) == [("ambiguous_date", 2, "B"), ("month_first_date", 3, "B")]
 
 
-@pytest.mark.parametrize("last_row", ["Total,,500", ",एकूण,500", "Name,Village,Balance"])
-def test_total_or_repeated_header_is_ignored(preview_file, last_row):
+@pytest.mark.parametrize(
+    "last_row", ["Total,,500", "Sangola Total,,500", ",एकूण,500", "-----", "Name,Village,Balance"]
+)
+def test_total_separator_or_repeated_header_is_ignored(preview_file, last_row):
     report = preview_file(f"Name,Village,Balance\nRamesh,Sangola,500\n{last_row}")
 
     assert list_statuses(report) == ["new", "ignored"]

@@ -80,7 +80,8 @@ def _create_cell(worksheet: Worksheet, value: CellValue, column: OutputColumn) -
         return None
     if isinstance(value, str):
         return _create_text_cell(worksheet, CHARACTERS_ILLEGAL_IN_XML.sub(" ", value))
-    cell = WriteOnlyCell(worksheet, value)
+    cell = WriteOnlyCell(worksheet)
+    cell.value = value
     cell.number_format = column.number_format
     return cell
 

@@ -12,7 +12,7 @@ interface InfoRowProps {
 }
 
 /** Unlike ListRow, it never truncates its text. */
-export function InfoRow({ icon, tone, title, message }: InfoRowProps): ReactElement {
+export function InfoRow({ icon, tone = 'primary', title, message }: InfoRowProps): ReactElement {
   return (
     <View accessible className="flex-row gap-3">
       <IconBadge name={icon} tone={tone} />
