@@ -47,7 +47,7 @@ export async function createStandInClinic(): Promise<Accounts & { server: StandI
 }
 
 export const SERVERS: [string, () => Promise<Accounts>][] = [
-  ['Django', () => createTestClinic()],
+  ['Django', createTestClinic],
   ['the stand-in server', createStandInClinic],
 ];
 
