@@ -5,7 +5,12 @@ from contextlib import suppress
 from xml.parsers import expat
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from spreadsheets.reading.sheets import create_format_error, create_size_error
+from spreadsheets.reading.sheets import (
+    HEADER_SEARCH_ROW_COUNT,
+    check_row_count,
+    create_format_error,
+    create_size_error,
+)
 
 MAX_INFLATED_SIZE = 32 * 1024 * 1024
 MAX_ENTRY_COUNT = 500
@@ -14,6 +19,7 @@ MAX_ELEMENT_COUNT = 1_500_000
 STREAMED_TAGS = {"row", "si"}
 MAX_STREAMED_COUNT = 200_000
 MAX_HELD_COUNT = 100_000
+VALUE_TAGS = {"v", "is"}
 
 
 class ElementCounter:
@@ -21,10 +27,18 @@ class ElementCounter:
         self.total_count = 0
         self.streamed_count = 0
         self.held_count = 0
+        self.filled_row_count = 0
+        self.is_row_empty = False
+
+    def start_entry(self) -> None:
+        self.filled_row_count = 0
+        self.is_row_empty = False
 
     def count_element(self, name: str, attributes: object) -> None:
+        tag = name.rpartition(":")[2]
+        self._count_filled_row(tag)
         self.total_count += 1
-        if name.rpartition(":")[2] in STREAMED_TAGS:
+        if tag in STREAMED_TAGS:
             self.streamed_count += 1
             self.held_count = 0
         else:
@@ -35,6 +49,15 @@ class ElementCounter:
             or self.held_count > MAX_HELD_COUNT
         ):
             raise create_size_error("XML elements")
+
+    def _count_filled_row(self, tag: str) -> None:
+        """Refuse too many rows here, several times sooner than openpyxl would reach them."""
+        if tag == "row":
+            self.is_row_empty = True
+        elif self.is_row_empty and tag in VALUE_TAGS:
+            self.is_row_empty = False
+            self.filled_row_count += 1
+            check_row_count(self.filled_row_count - HEADER_SEARCH_ROW_COUNT)
 
 
 def check_archive(content: bytes) -> None:
@@ -51,6 +74,7 @@ def check_archive(content: bytes) -> None:
 
         counter = ElementCounter()
         for entry in entries:
+            counter.start_entry()
             parser = expat.ParserCreate()
             parser.StartElementHandler = counter.count_element
             parser.EntityDeclHandler = _refuse_entity

@@ -86,11 +86,14 @@ def _iterate_cells(
     # Some programs declare too small a range, at which openpyxl would stop.
     worksheet.reset_dimensions()
     rows = worksheet.iter_rows(max_row=max_row, max_col=MAX_COLUMN_COUNT + 1)
+    previous_cells = None
     for number, cells in enumerate(rows, start=1):
         if number > EXCEL_ROW_COUNT:
             raise create_format_error()
-        if set(map(type, cells)) != {EmptyCell}:
+        # openpyxl repeats one tuple for the rows of a gap, which may be a million long.
+        if cells is not previous_cells and set(map(type, cells)) != {EmptyCell}:
             yield number, cells
+        previous_cells = cells
 
 
 def _iterate_texts(

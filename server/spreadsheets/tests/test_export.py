@@ -62,13 +62,22 @@ def test_shared_farmer_is_exported_with_their_records(
     assert count_rows(colleague_phone) == [1, 1, 1, 1]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+91 98765", "-2+3", "@SUM(A1)", "#N/A"])
+@pytest.mark.parametrize("text", ["=1+1", "+91 98765", "-2+3", "@SUM(A1)"])
 def test_text_that_looks_like_a_formula_stays_text(phone, text):
     phone.create("farmer", build_farmer(name=text))
 
     cell = download_export(phone)["Farmers"]["A2"]
 
     assert (cell.value, cell.data_type, cell.quotePrefix) == (text, "s", True)
+
+
+@pytest.mark.parametrize("text", ["#N/A", "{=1+1}", "https://example.com", "<r><t>a</t><f></r>"])
+def test_text_that_looks_like_another_kind_of_cell_stays_text(phone, text):
+    phone.create("farmer", build_farmer(name=text))
+
+    cell = download_export(phone)["Farmers"]["A2"]
+
+    assert (cell.value, cell.data_type, cell.hyperlink) == (text, "s", None)
 
 
 def test_control_character_does_not_break_the_file(phone):

@@ -29,6 +29,10 @@ REFUSED_FILES = {
     ),
     "over the size limit": (b"x" * (MAX_FILE_SIZE + 1), "file_too_large"),
     "one row too many": ("Name\n" + "A\n" * (MAX_ROW_COUNT + 1), "too_many_rows"),
+    "workbook with too many rows": (
+        append_rows(b"<row><c><v>1</v></c></row>" * 2 * MAX_ROW_COUNT),
+        "too_many_rows",
+    ),
     "too many columns": ("Name\n" + "a," * 101, "too_many_columns"),
 }
 

@@ -80,6 +80,13 @@ export function ChooseFileStep(props: ChooseFileStepProps): ReactElement {
             </Text>
           </View>
         )}
+        <Button
+          variant="outlined"
+          size="medium"
+          icon="download-outline"
+          label={t('spreadsheets.choose.getTemplate')}
+          onPress={shareTemplate}
+        />
         <Card className="gap-4">
           <InfoRow
             icon="file-table-outline"
@@ -97,13 +104,6 @@ export function ChooseFileStep(props: ChooseFileStepProps): ReactElement {
             message={t('spreadsheets.choose.previewMessage')}
           />
         </Card>
-        <Button
-          variant="outlined"
-          size="medium"
-          icon="download-outline"
-          label={t('spreadsheets.choose.getTemplate')}
-          onPress={shareTemplate}
-        />
       </ScrollContent>
     </StackScreen>
   );
