@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from threading import BoundedSemaphore
 from typing import Any
 
 from django.core.files import File
@@ -13,11 +14,17 @@ from common.errors import ApiError
 
 MAX_IMAGE_BYTES = 15 * 1024 * 1024
 MAX_IMAGE_PIXELS = 60_000_000
+# The shorter side of a thinner image scales to 0 pixels.
+MAX_ASPECT_RATIO = 100
 # The longer side, in pixels.
 STORED_IMAGE_SIZE = 2048
 THUMBNAIL_SIZE = 400
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 JPEG_QUALITY = 85
+MAX_CONCURRENT_DECODES = 2
+
+# A PNG of MAX_IMAGE_PIXELS takes about 550 MB to decode, and each request has its own thread.
+_decoding_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODES)
 
 
 @dataclass(frozen=True)
@@ -36,15 +43,14 @@ def encode_image(upload: "File[Any]", *, keeps_png: bool) -> EncodedImage:
     if upload.size > MAX_IMAGE_BYTES:
         raise _create_size_error(f"{MAX_IMAGE_BYTES} bytes")
     try:
-        with Image.open(upload, formats=ACCEPTED_FORMATS) as source:
+        with _decoding_semaphore, Image.open(upload, formats=ACCEPTED_FORMATS) as source:
             # Image.open has read only the header so far.
-            if source.width * source.height > MAX_IMAGE_PIXELS:
-                raise Image.DecompressionBombError
+            _check_dimensions(*source.size)
             image_format = "PNG" if keeps_png and source.format == "PNG" else "JPEG"
             image = _decode_pixels(source, keeps_transparency=image_format == "PNG")
     except Image.DecompressionBombError as error:
         raise _create_size_error(f"{MAX_IMAGE_PIXELS} pixels") from error
-    except MemoryError:
+    except (ApiError, MemoryError):
         raise
     except Exception as error:
         # Pillow's decoders raise many unrelated types for a damaged file.
@@ -55,6 +61,14 @@ def encode_image(upload: "File[Any]", *, keeps_png: bool) -> EncodedImage:
     content = _encode_pixels(image, image_format)
     image.thumbnail((THUMBNAIL_SIZE, THUMBNAIL_SIZE))
     return EncodedImage(image_format.lower(), content, _encode_pixels(image, image_format))
+
+
+def _check_dimensions(width: int, height: int) -> None:
+    if width * height > MAX_IMAGE_PIXELS:
+        raise _create_size_error(f"{MAX_IMAGE_PIXELS} pixels")
+    if max(width, height) > min(width, height) * MAX_ASPECT_RATIO:
+        message = f"The image's aspect ratio exceeds the limit of {MAX_ASPECT_RATIO}:1."
+        raise ApiError(ErrorCode.INVALID_IMAGE, message, field="file")
 
 
 def _decode_pixels(source: Image.Image, *, keeps_transparency: bool) -> Image.Image:

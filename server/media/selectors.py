@@ -13,6 +13,10 @@ from media.models import MediaFile
 MEDIA_PATH_PREFIX = "/media/"
 
 
+def get_logo_key(logo_url: str | None) -> str | None:
+    return logo_url.removeprefix(MEDIA_PATH_PREFIX) if logo_url else None
+
+
 def find_visible_media(member: Member, key: UUID) -> MediaFile | None:
     """Return None for an unknown or deleted key. Raise a 404 if the member may not see it."""
     media = MediaFile.objects.select_related("visit__farmer").filter(key=key).first()

@@ -14,7 +14,7 @@ from farmers.selectors import can_see_farmer
 from farmers.services import record_farmer_activity
 from media.images import EncodedImage, encode_image
 from media.models import MediaFile, MediaPurpose
-from media.selectors import MEDIA_PATH_PREFIX, find_visible_media
+from media.selectors import find_visible_media, get_logo_key
 from media.storage import create_file_name, delete_files_later, write_file
 from sync.removals import find_tombstone
 from visits.models import Visit
@@ -59,12 +59,16 @@ def delete_media(member: Member, key: UUID) -> None:
             _publish_photo_change(lock, member, media.visit)
         else:
             _check_logo_permission(member)
-            if lock.clinic.logo_url == f"{MEDIA_PATH_PREFIX}{key}":
+            if get_logo_key(lock.clinic.logo_url) == str(key):
                 lock.clinic.logo_url = None
                 lock.save_record(lock.clinic)
-        media.is_deleted = True
-        media.save(update_fields=["is_deleted"])
-        _delete_files_of([media])
+        discard_media(MediaFile.objects.filter(key=key))
+
+
+def discard_media(media_files: QuerySet[MediaFile]) -> None:
+    """Mark the rows as deleted, and delete their files after the commit."""
+    _delete_files_of(list(media_files))
+    media_files.update(is_deleted=True)
 
 
 def delete_visit_photos(visits: QuerySet[Visit]) -> None:

@@ -1,6 +1,7 @@
 """Access to Django's file storage. A storage failure becomes a 503, which the phone retries."""
 
 import logging
+import os
 import uuid
 from uuid import UUID
 
@@ -21,9 +22,19 @@ def create_file_name(clinic_id: UUID, file_extension: str) -> str:
     return f"{clinic_id}/{uuid.uuid4()}.{file_extension}"
 
 
+def list_file_names(clinic_id: UUID) -> list[str]:
+    directory = str(clinic_id)
+    if not default_storage.exists(directory):
+        return []
+    return [f"{directory}/{name}" for name in default_storage.listdir(directory)[1]]
+
+
 def write_file(name: str, content: bytes) -> None:
+    """Return when the content is on disk, because a phone never repeats an acknowledged upload."""
     try:
         default_storage.save(name, ContentFile(content))
+        with default_storage.open(name) as file:
+            os.fsync(file.fileno())
     except OSError as error:
         raise _create_storage_error(error) from error
 

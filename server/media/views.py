@@ -56,9 +56,7 @@ class MediaView(APIView):
             raise create_not_found_error()
         # A stored image is small, and ASGI would buffer a FileResponse whole anyway.
         content = read_file(media.thumbnail_name if size == THUMBNAIL else media.image_name)
-        return HttpResponse(
-            content, content_type=media.content_type, headers={"Cache-Control": "no-store"}
-        )
+        return HttpResponse(content, content_type=media.content_type)
 
     @extend_schema(operation_id="deleteMedia", responses={204: None})
     def delete(self, request: AuthenticatedRequest, key: UUID) -> Response:

@@ -32,6 +32,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
+    "common.middleware.NoStoreMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -122,6 +123,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-credentials": {
         "task": "accounts.tasks.delete_expired_credentials",
         "schedule": timedelta(hours=1),
+    },
+    "delete-unused-media": {
+        "task": "media.tasks.delete_unused_media",
+        "schedule": timedelta(days=1),
     },
 }
 

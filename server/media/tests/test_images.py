@@ -86,5 +86,28 @@ def test_image_above_60_megapixels_is_refused_before_decoding(size):
     assert get_refusal_code(build_png_with_declared_size(*size)) == "image_too_large"
 
 
+@pytest.mark.parametrize("size", [(1, 5000), (9000, 3), (101, 1)])
+def test_image_thinner_than_100_to_1_is_refused(size):
+    assert get_refusal_code(build_image(size=size)) == "invalid_image"
+
+
+def test_image_of_100_to_1_is_scaled_down():
+    assert encode_and_open(build_image(size=(5000, 50))).width == 2048
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_image_with_any_byte_damaged_is_encoded_or_refused(image_format):
+    content = build_image(image_format=image_format)
+    outcomes = set()
+    for index in range(len(content)):
+        damaged_content = content[:index] + bytes([content[index] ^ 1]) + content[index + 1 :]
+        try:
+            outcomes.add(encode_and_open(damaged_content).format)
+        except ApiError as refusal:
+            outcomes.add(refusal.code)
+
+    assert outcomes <= {"JPEG", "invalid_image", "image_too_large"}
+
+
 def test_file_above_15_mb_is_refused():
     assert get_refusal_code(build_image().ljust(MAX_IMAGE_BYTES + 1)) == "image_too_large"

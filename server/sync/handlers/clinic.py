@@ -7,7 +7,8 @@ from clinics.serializers import ClinicSerializer
 from common.error_codes import ErrorCode
 from common.errors import ApiError
 from media.models import MediaFile, MediaPurpose
-from media.selectors import MEDIA_PATH_PREFIX
+from media.selectors import get_logo_key
+from media.services import discard_media
 from sync.handlers.base import Edit, EntityHandler, check_permission
 from sync.ops import Op
 from sync.references import create_parent_missing_error
@@ -38,6 +39,8 @@ class ClinicHandler(EntityHandler[Clinic]):
             raise ApiError(ErrorCode.INVALID_FIELD, message, field="billPrefix")
         if clinic.logo_url is not None and clinic.logo_url != stored.logo_url:
             clinic.logo_url = _resolve_logo_url(stored, clinic.logo_url)
+        if stored.logo_url is not None and clinic.logo_url != stored.logo_url:
+            discard_media(MediaFile.objects.filter(key=get_logo_key(stored.logo_url)))
         op.lock.save_record(clinic)
         # Later ops of this transaction number their bills from the lock's instance.
         op.lock.clinic = clinic
@@ -46,7 +49,7 @@ class ClinicHandler(EntityHandler[Clinic]):
 def _resolve_logo_url(stored: Clinic, logo_url: str) -> str | None:
     """Keep the stored logo if a stale edit names one that has been deleted since."""
     logo = MediaFile.objects.filter(
-        clinic=stored, purpose=MediaPurpose.LOGO, key=logo_url.removeprefix(MEDIA_PATH_PREFIX)
+        clinic=stored, purpose=MediaPurpose.LOGO, key=get_logo_key(logo_url)
     ).first()
     if logo is None:
         raise create_parent_missing_error("logoUrl")
