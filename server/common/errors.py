@@ -6,6 +6,7 @@ from rest_framework.exceptions import ErrorDetail, ValidationError
 from rest_framework.settings import api_settings
 
 from common.error_codes import ErrorCode
+from common.text import sanitize_echo
 
 
 class ErrorBody(TypedDict):
@@ -42,7 +43,9 @@ class ApiError(Exception):
         return cls(code, str(detail), field=".".join(path) or None)
 
     def to_body(self) -> ErrorBody:
-        return {"code": self.code.value, "field": self.field, "message": self.message}
+        # DRF quotes the input in some of its messages.
+        message = sanitize_echo(self.message)
+        return {"code": self.code.value, "field": self.field, "message": message}
 
 
 def _flatten_details(detail: object, path: list[str]) -> Iterator[tuple[list[str], ErrorDetail]]:

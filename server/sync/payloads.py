@@ -1,14 +1,10 @@
 """Operations on the untrusted JSON of an op."""
 
 import math
-import re
 from uuid import UUID
 
 from common.records import JsonObject
-
-# PostgreSQL stores neither NUL nor a lone surrogate, and UTF-8 cannot encode the latter.
-UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
-REPLACEMENT_CHARACTER = "\ufffd"
+from common.text import sanitize_text
 
 
 def merge_payload(record: JsonObject, payload: JsonObject) -> JsonObject:
@@ -24,10 +20,6 @@ def exceeds_depth(value: object, max_depth: int) -> bool:
         return False
     children = value.values() if isinstance(value, dict) else value
     return max_depth == 0 or any(exceeds_depth(child, max_depth - 1) for child in children)
-
-
-def sanitize_text(text: str) -> str:
-    return UNSTORABLE_CHARACTERS.sub(REPLACEMENT_CHARACTER, text)
 
 
 def sanitize_json(value: object) -> object:

@@ -14,17 +14,17 @@ from common.error_codes import ErrorCode
 from common.errors import ApiError, ErrorBody
 from common.records import JsonObject
 from common.serializers import validate_data
+from common.text import sanitize_echo
 from sync.engine import apply_op, resolve_base_op_id
 from sync.handlers.base import EntityHandler
 from sync.log import log_rejection, take_snapshot
 from sync.models import OpStatus, ProcessedOp
 from sync.ops import ClockCorrection, Op
-from sync.payloads import exceeds_depth, sanitize_text
+from sync.payloads import exceeds_depth
 from sync.registry import HANDLERS
 from sync.serializers import OpSerializer
 
 MAX_OP_DEPTH = 8
-MAX_ECHOED_LENGTH = 300
 LOST_FARMER_CODES = (ErrorCode.FARMER_DELETED, ErrorCode.FARMER_NOT_SHARED)
 
 
@@ -124,16 +124,9 @@ def _read_visible_record(member: Member, processed: ProcessedOp) -> JsonObject |
 
 def _get_result_id(raw_op: object) -> str:
     op_id = raw_op.get("id") if isinstance(raw_op, dict) else None
-    return _sanitize_echo(op_id) if isinstance(op_id, str) else ""
+    return sanitize_echo(op_id) if isinstance(op_id, str) else ""
 
 
 def _describe_error(error: ApiError | ValidationError) -> ErrorBody:
     api_error = error if isinstance(error, ApiError) else ApiError.from_validation_error(error)
-    body = api_error.to_body()
-    # DRF quotes the input in some of its messages.
-    body["message"] = _sanitize_echo(body["message"])
-    return body
-
-
-def _sanitize_echo(text: str) -> str:
-    return sanitize_text(text[:MAX_ECHOED_LENGTH])
+    return api_error.to_body()

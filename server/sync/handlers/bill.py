@@ -4,11 +4,11 @@ from billing.serializers import BillLineSerializer, BillSerializer
 from billing.services import cancel_bill, check_bill_edit, save_bill
 from common.models import MAX_NAME_LENGTH
 from common.records import build_lines_expression
+from common.text import sanitize_text
 from farmers.models import Consultancy
 from sync.handlers.base import Edit, FarmerRecordHandler
 from sync.log import log_losing_payload, take_snapshot
 from sync.ops import Op
-from sync.payloads import sanitize_text
 from sync.references import check_same_farmer, get_author_id
 
 
