@@ -1,4 +1,5 @@
 import os
+import shutil
 import threading
 
 import pytest
@@ -8,14 +9,29 @@ from channels.layers import channel_layers
 from config.asgi import application
 from tests.support.api import ApiConnection
 from tests.support.deployment import Deployment
-from tests.support.processes import find_free_port, wait_until
+from tests.support.processes import LOOPBACK, BackgroundProcess, find_free_port, wait_until
+
+
+@pytest.fixture(scope="session")
+def redis_url(tmp_path_factory):
+    """Return REDIS_URL, or else the URL of a private Redis server."""
+    if url := os.environ.get("REDIS_URL"):
+        yield url
+        return
+    if not shutil.which("redis-server"):
+        pytest.skip("The production processes need REDIS_URL or redis-server.")
+    directory, port = tmp_path_factory.mktemp("redis"), find_free_port()
+    command = ["redis-server", "--bind", LOOPBACK, "--port", str(port), "--save", ""]
+    server = BackgroundProcess(command, directory / "redis.log", cwd=directory)
+    try:
+        server.wait_for_log("Ready to accept connections")
+        yield f"redis://{LOOPBACK}:{port}"
+    finally:
+        server.kill()
 
 
 @pytest.fixture
-def deployment(transactional_db, tmp_path):
-    redis_url = os.environ.get("REDIS_URL")
-    if not redis_url:
-        pytest.skip("REDIS_URL is not set, and the production processes need a Redis server.")
+def deployment(redis_url, transactional_db, tmp_path):
     with Deployment(redis_url, tmp_path) as deployment:
         yield deployment
 

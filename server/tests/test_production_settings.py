@@ -35,6 +35,17 @@ def test_a_missing_variable_is_named(variable):
     assert f"Set the environment variables {variable}." in result.stderr
 
 
+def test_postgresql_ends_an_abandoned_transaction(db):
+    script = (
+        "from django.db import connection; cursor = connection.cursor(); "
+        "print(cursor.execute('SHOW idle_in_transaction_session_timeout').fetchone()[0])"
+    )
+
+    result = run_python(["manage.py", "shell", "--no-imports", "-c", script], create_environment())
+
+    assert result.stdout == "2min\n", result.stderr
+
+
 def test_a_short_secret_key_is_refused():
     result = run_python(IMPORT_SETTINGS, create_environment(SECRET_KEY="short"))
 

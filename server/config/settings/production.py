@@ -33,6 +33,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Caps the reconnection backoff, which otherwise delays recovery by minutes after an outage.
     "reconnect_timeout": 10,
 }
+# A host that vanishes inside a transaction would hold its clinic's lock until TCP notices.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c idle_in_transaction_session_timeout=2min")
 
 vars().update(env.email("EMAIL_URL"))
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")

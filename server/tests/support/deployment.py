@@ -1,6 +1,7 @@
 """The production processes of docs/deployment.md, on the test database."""
 
 import os
+import sys
 from contextlib import ExitStack
 from urllib.parse import urlsplit
 from uuid import uuid4
@@ -10,7 +11,13 @@ from django.db import connection
 from redis import Redis
 
 from tests.support.api import ApiConnection
-from tests.support.processes import LOOPBACK, PythonProcess, find_free_port, run_python, wait_until
+from tests.support.processes import (
+    LOOPBACK,
+    BackgroundProcess,
+    find_free_port,
+    run_python,
+    wait_until,
+)
 from tests.support.smtp import SmtpServer
 from tests.support.tcp_proxy import TcpProxy
 
@@ -23,7 +30,7 @@ def create_environment(**variables):
         "PYTHONUNBUFFERED": "1",
         "SECRET_KEY": settings.SECRET_KEY,
         "ALLOWED_HOSTS": LOOPBACK,
-        "DATABASE_URL": _get_test_database_url(),
+        "DATABASE_URL": get_test_database_url(),
         "REDIS_URL": f"redis://{LOOPBACK}:{find_free_port()}",
         "EMAIL_URL": f"smtp://{LOOPBACK}:{find_free_port()}",
         "DEFAULT_FROM_EMAIL": "Baagmitra <no-reply@example.com>",
@@ -32,7 +39,7 @@ def create_environment(**variables):
     }
 
 
-def _get_test_database_url():
+def get_test_database_url():
     url = urlsplit(os.environ.get("DATABASE_URL", "postgres://"))
     return f"{url.scheme}://{url.netloc}/{connection.settings_dict['NAME']}?{url.query}"
 
@@ -96,7 +103,12 @@ class Deployment(ExitStack):
 
     def _start_module(self, command):
         log_path = self.log_directory / f"process-{len(self.processes)}.log"
-        process = PythonProcess(["-m", *command.split()], self.environment, log_path)
+        process = BackgroundProcess(
+            [sys.executable, "-m", *command.split()],
+            log_path,
+            cwd=settings.BASE_DIR,
+            env=self.environment,
+        )
         self.processes.append(process)
         self.callback(process.kill)
         return process

@@ -37,19 +37,18 @@ def run_python(arguments, environment):
     )
 
 
-class PythonProcess:
-    """A background Python process, in its own process group, that logs to `log_path`."""
+class BackgroundProcess:
+    """A process, in its own process group, that logs to `log_path`. `options` go to Popen."""
 
-    def __init__(self, arguments, environment, log_path):
+    def __init__(self, command, log_path, **options):
         self.log_path = log_path
         with log_path.open("w") as log_file:
             self.process = subprocess.Popen(
-                [sys.executable, *arguments],
-                cwd=settings.BASE_DIR,
-                env=environment,
+                command,
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
                 start_new_session=True,
+                **options,
             )
 
     def read_log(self):
@@ -62,8 +61,8 @@ class PythonProcess:
 
         wait_until(has_text, f"{text!r} in {self.log_path}")
 
-    def kill(self):
-        """Send SIGKILL to the process and its children."""
+    def kill(self, signal_number=signal.SIGKILL):
+        """Send the signal to the process group, and wait for the process to exit."""
         if self.process.poll() is None:
-            os.killpg(self.process.pid, signal.SIGKILL)
+            os.killpg(self.process.pid, signal_number)
             self.process.wait()

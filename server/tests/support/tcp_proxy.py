@@ -8,7 +8,10 @@ from tests.support.processes import LOOPBACK
 
 
 class TcpProxy(socketserver.ThreadingTCPServer):
-    """Forwards a loopback port to `target_address`. Clear `is_available` to simulate an outage."""
+    """Forwards a loopback port to `target_address`, a (host, port) pair or a Unix socket's path.
+
+    Clear `is_available` to close every connection, or set `drops_data` to leave them unanswered.
+    """
 
     daemon_threads = True
 
@@ -17,6 +20,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         self.target_address = target_address
         self.port = self.server_address[1]
         self.is_available = True
+        self.drops_data = False
         threading.Thread(target=self.serve_forever, args=(0.05,), daemon=True).start()
 
     def stop(self):
@@ -27,11 +31,20 @@ class TcpProxy(socketserver.ThreadingTCPServer):
 
 class _ForwardingHandler(socketserver.BaseRequestHandler):
     def handle(self):
-        with suppress(OSError), socket.create_connection(self.server.target_address) as upstream:
+        with suppress(OSError), _connect(self.server.target_address) as upstream:
             peers = {self.request: upstream, upstream: self.request}
             while self.server.is_available:
                 for source in select.select(peers, [], [], 0.05)[0]:
                     data = source.recv(65536)
                     if not data or not self.server.is_available:
                         return
-                    peers[source].sendall(data)
+                    if not self.server.drops_data:
+                        peers[source].sendall(data)
+
+
+def _connect(address):
+    if isinstance(address, tuple):
+        return socket.create_connection(address)
+    unix_socket = socket.socket(socket.AF_UNIX)
+    unix_socket.connect(address)
+    return unix_socket
