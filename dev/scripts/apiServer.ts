@@ -7,19 +7,25 @@ import { createTestServerControls, type TestServerControls } from './testServerC
 
 export interface ApiServer extends TestServerControls {
   apiUrl: string;
-  /** Stops the server and drops its database and media. */
+  /** Stops the server. One from startApiServer also drops its database and media. */
   stop(): Promise<void>;
 }
 
 /** Starts Django on a free loopback port with a new database. Several can run at once. */
-export async function startApiServer(): Promise<ApiServer> {
+export function startApiServer(): Promise<ApiServer> {
+  return startServerModule('dev.server.testing.serve', {
+    DJANGO_SETTINGS_MODULE: 'dev.server.testing.settings',
+  });
+}
+
+/** Runs a Python module that prints its URL and serves until its standard input closes. */
+export async function startServerModule(
+  moduleName: string,
+  environment: Record<string, string>,
+): Promise<ApiServer> {
   const server = spawnPython(
-    ['dev.server.testing.serve'],
-    {
-      DJANGO_SETTINGS_MODULE: 'dev.server.testing.settings',
-      LOG_LEVEL: 'ERROR',
-      REDIS_KEY_PREFIX: `baagmitra-test-${randomUUID()}`,
-    },
+    [moduleName],
+    { LOG_LEVEL: 'ERROR', REDIS_KEY_PREFIX: `baagmitra-test-${randomUUID()}`, ...environment },
     ['pipe', 'pipe', 'inherit'],
   );
   const exit = once(server, 'exit');

@@ -3,7 +3,8 @@
  * rejected ops and uploads, so that nothing is sent until the member chooses Resend.
  */
 import type { AnyRecord } from '@/database/entities';
-import { convertRowToRecord, listRecords } from '@/database/rows';
+import { convertRowToRecord, findRecord, listRecords } from '@/database/rows';
+import { getLogoKey } from '@/database/tables/clinics';
 import { syncOps } from '@/database/tables/syncOps';
 import type { EntityName } from '@/domain/records';
 
@@ -20,6 +21,14 @@ const AWAITING_RESEND = markRejected({
   field: null,
   message: 'The restored server does not have this version.',
 });
+
+const ADMIN_ENTITIES: readonly EntityName[] = [
+  'clinic',
+  'productType',
+  'product',
+  'subProduct',
+  'variant',
+];
 
 async function offerRecord(
   scope: WriteScope,
@@ -65,6 +74,17 @@ async function offerPhotos(
   }
 }
 
+/** Needs no Resend: the upload changes nothing until a clinic op, which waits for it, selects it. */
+async function requeueLogo(scope: WriteScope, change: ServerChange): Promise<void> {
+  const { context, transaction } = scope;
+  const clinic = await findRecord(transaction, 'clinic', change.entityId);
+  const mediaKey = clinic && getLogoKey(clinic);
+  if (mediaKey === null || (await listOps(transaction, change)).length === 0) return;
+  if (await context.services.files.hasFile(getMediaPath(context.memberId, mediaKey, 'logo'))) {
+    await enqueueTransfer(scope, { mediaKey, kind: 'uploadLogo' });
+  }
+}
+
 /** Queues what the phone has beyond `changes`. The caller then applies those changes. */
 export async function offerLostWork(
   scope: WriteScope,
@@ -72,12 +92,17 @@ export async function offerLostWork(
   changes: readonly ServerChange[],
 ): Promise<void> {
   if (entity === 'member') return;
+  const member = await findRecord(scope.transaction, 'member', scope.context.memberId);
+  const isReadOnly = member?.role === 'consultant' && ADMIN_ENTITIES.includes(entity);
   const changesById = new Map(changes.map((change) => [change.entityId, change]));
   for (const row of await listRecords(scope.transaction, entity, [...changesById.keys()])) {
     const change = changesById.get(row.id);
     if (change === undefined) continue;
+    // The server would refuse the edit. A whole lost product stays, because visits may name it.
+    if (isReadOnly && change.record !== null) continue;
     const localRecord = convertRowToRecord(entity, row);
     await offerRecord(scope, localRecord, change);
     await offerPhotos(scope, localRecord, change);
+    if (entity === 'clinic') await requeueLogo(scope, change);
   }
 }
