@@ -24,7 +24,7 @@ interface Page {
 export function getMonogram(clinicName: string): string {
   return (clinicName.match(/\p{L}[\p{L}\p{M}]*/gu) ?? [])
     .slice(0, 2)
-    .map((word) => word.charAt(0).toUpperCase())
+    .map((word) => Array.from(word)[0]?.toUpperCase())
     .join('');
 }
 
