@@ -7,6 +7,9 @@ import type { Database } from './types';
 
 export const SCHEMA_VERSION = migrations.length;
 
+/** FULL makes a commit survive a power loss, which the NORMAL default of some builds does not. */
+export const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
+
 function getDatabaseName(memberId: string): string {
   return `member-${memberId}.db`;
 }
@@ -18,8 +21,7 @@ export async function openMemberDatabase(
 ): Promise<Database> {
   const connection = await sqlite.openDatabase(getDatabaseName(memberId));
   try {
-    // FULL makes a commit survive a power loss, which the NORMAL default of some builds does not.
-    await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.execute(CONNECTION_PRAGMAS);
     await applyMigrations(connection, migrations);
     return await createDatabase(connection);
   } catch (error) {

@@ -8,7 +8,7 @@ import { getCurrentInstant, runInScope, type WriteScope } from './scope';
 import { applyServerChanges } from './serverChanges';
 import { readSyncValue, writeSyncValue } from './syncValues';
 
-const PAGE_SIZE = 1_000;
+export const PAGE_SIZE = 1_000;
 /** Used after a failed pull, in case the page was too large for the link. */
 const RETRY_PAGE_SIZE = 200;
 
