@@ -14,10 +14,7 @@ from common.error_codes import ErrorCode
 from common.errors import ApiError
 from sync.cursors import Cursor
 from sync.registry import HANDLERS
-from sync.removals import select_visible_removals
-
-# The name of the Removal table among the sources. The other sources are named by their entity.
-REMOVALS = "removals"
+from sync.sources import REMOVALS, Sources, select_changed_sources
 
 
 class Change(NamedTuple):
@@ -58,27 +55,31 @@ def pull_changes(member: Member, encoded_cursor: str | None, limit: int) -> Chan
     if cursor.version == clinic.change_version:
         return ChangePage([], final_cursor)
 
-    sources = _select_sources(member, cursor.version, clinic.change_version)
+    sources = select_changed_sources(member, cursor.version, clinic.change_version)
+    # No two rows share a version, so a range this short fits in the page.
+    if not sources or clinic.change_version - cursor.version <= limit:
+        return ChangePage(_read_changes(sources), final_cursor)
+
     positions = _list_first_positions(sources, limit + 1)
     if len(positions) <= limit:
-        return ChangePage(_read_changes(sources, positions), final_cursor)
+        return ChangePage(_read_changes(_narrow_sources(sources, positions)), final_cursor)
 
     positions = positions[:limit]
     pending_count = cursor.remaining_count or _count_rows(sources)
     next_cursor = replace(
         cursor, version=positions[-1][0], remaining_count=max(pending_count - limit, 1)
     )
-    return ChangePage(_read_changes(sources, positions), next_cursor)
+    return ChangePage(_read_changes(_narrow_sources(sources, positions)), next_cursor)
 
 
 def _read_cursor(clinic: Clinic, member: Member, encoded_cursor: str | None) -> Cursor:
     if not encoded_cursor:
-        return Cursor(clinic.sync_epoch, member.role, version=0)
+        return Cursor(clinic.sync_epoch, member.role, member.version, version=0)
     cursor = Cursor.decode(encoded_cursor)
     # A version from the future reveals a restore even if the epoch was not replaced.
     if cursor.epoch != clinic.sync_epoch or not 0 <= cursor.version <= clinic.change_version:
         raise _create_expiry_error("epoch", "The database was restored")
-    if cursor.role != member.role:
+    if (cursor.role, cursor.member_version) != (member.role, member.version):
         raise _create_expiry_error("role", "The member's role has changed")
     return cursor
 
@@ -90,18 +91,7 @@ def _create_expiry_error(field: str, reason: str) -> ApiError:
     )
 
 
-def _select_sources(
-    member: Member, after_version: int, last_version: int
-) -> dict[str, QuerySet[Any]]:
-    sources = {entity: handler.select_visible(member) for entity, handler in HANDLERS.items()}
-    sources[REMOVALS] = select_visible_removals(member)
-    return {
-        name: rows.filter(version__gt=after_version, version__lte=last_version)
-        for name, rows in sources.items()
-    }
-
-
-def _list_first_positions(sources: dict[str, QuerySet[Any]], count: int) -> list[tuple[int, str]]:
+def _list_first_positions(sources: Sources, count: int) -> list[tuple[int, str]]:
     """Return the version and the source of the first `count` rows across all sources."""
     first, *others = (
         rows.annotate(source=Value(name))
@@ -109,21 +99,25 @@ def _list_first_positions(sources: dict[str, QuerySet[Any]], count: int) -> list
         .values_list("version", "source")[:count]
         for name, rows in sources.items()
     )
+    if not others:
+        return list(first)
     return list(first.union(*others, all=True).order_by("version")[:count])
 
 
-def _count_rows(sources: dict[str, QuerySet[Any]]) -> int:
+def _count_rows(sources: Sources) -> int:
     first, *others = (rows.values("version") for rows in sources.values())
     return first.union(*others, all=True).count()
 
 
-def _read_changes(
-    sources: dict[str, QuerySet[Any]], positions: list[tuple[int, str]]
-) -> list[Change]:
-    """Read the page with one query per source that it touches."""
+def _narrow_sources(sources: Sources, positions: list[tuple[int, str]]) -> Sources:
+    """Keep the sources that `positions` names, up to its last version."""
+    names = {name for _, name in positions}
+    return {name: sources[name].filter(version__lte=positions[-1][0]) for name in names}
+
+
+def _read_changes(sources: Sources) -> list[Change]:
     changes: list[Change] = []
-    for name in {name for _, name in positions}:
-        rows = sources[name].filter(version__lte=positions[-1][0])
+    for name, rows in sources.items():
         changes += _read_removals(rows) if name == REMOVALS else _read_records(name, rows)
 
     # A record that was unshared and shared again appears once, in its latest state.
