@@ -21,6 +21,8 @@ export interface EntityDefinition<R extends SyncedRecord> {
   serverFields?: Field<R>[];
   /** Fields that have their own one-field payload and that an edit never changes. */
   forwardOnlyFields?: Field<R>[];
+  /** Fields that the server may change unseen, and that a payload holds only once edited. */
+  getEditOnlyFields?: (record: R) => Field<R>[];
   /** Minor units in the table, decimal strings in the API. */
   amountFields?: FieldPath<R>[];
   /** Columns computed from the record on every write. */

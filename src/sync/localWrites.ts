@@ -1,5 +1,5 @@
 /** Each function changes a row and queues its op in the caller's transaction. */
-import { getDefinition, type RecordReference } from '@/database/entities';
+import { getDefinition, type AnyRecord, type RecordReference } from '@/database/entities';
 import {
   convertRowToRecord,
   deleteRows,
@@ -7,6 +7,7 @@ import {
   pickFields,
   upsertRows,
 } from '@/database/rows';
+import type { SyncOp } from '@/database/tables/syncOps';
 import type { EntityName } from '@/domain/records';
 
 import { createPayload } from './apiFormat';
@@ -22,6 +23,21 @@ import {
 import { reconcileRecord } from './reconcile';
 import { getCurrentInstant, type WriteScope } from './scope';
 import { keepServerCopy, updateServerCopy } from './serverCopies';
+
+/** Returns the edit-only fields that neither this save nor a queued op has changed. */
+function listUneditedFields(
+  entity: EntityName,
+  record: AnyRecord,
+  storedRow: object | null,
+  queuedOps: SyncOp[],
+): string[] {
+  const fields = getDefinition(entity).getEditOnlyFields?.(record) ?? [];
+  const storedValues = pickFields(storedRow ?? {}, fields);
+  return fields.filter(
+    (field) =>
+      storedValues[field] === record[field] && !queuedOps.some((op) => field in op.payload),
+  );
+}
 
 /** An undefined `baseOpId` selects the record's current lastOpId. */
 export async function saveRecord(
@@ -43,10 +59,14 @@ export async function saveRecord(
   });
   const op = createUpsertOp(scope, entity, record);
 
+  const queuedOps = await listOps(transaction, reference);
   const isUnchanged =
     storedRow !== null &&
     JSON.stringify(createPayload(entity, storedRow)) === JSON.stringify(op.payload);
-  if (isUnchanged && !(await listOps(transaction, reference)).some(isRefused)) return;
+  if (isUnchanged && !queuedOps.some(isRefused)) return;
+  for (const field of listUneditedFields(entity, record, storedRow, queuedOps)) {
+    delete op.payload[field];
+  }
 
   await keepServerCopy(transaction, reference);
   await enqueueOp(scope, op);

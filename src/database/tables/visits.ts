@@ -63,5 +63,7 @@ export const visitEntity: EntityDefinition<Visit> = {
   ],
   serverFields: ['photoKeys'],
   forwardOnlyFields: ['pdfGeneratedAt'],
+  // A team transfer reassigns planned visits.
+  getEditOnlyFields: (visit) => (visit.status === 'planned' ? ['memberId'] : []),
   derivedColumns: { scheduleEndDate: getScheduleEndDate },
 };
