@@ -18,7 +18,8 @@ import { isCountedFailure, isRefusal, type SyncRuntime } from './runtime';
 import { getCurrentTime, runInScope, type WriteScope } from './scope';
 import { findServerCopy, updateServerCopy } from './serverCopies';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+/** Enough for a photo of 400 KB at 12 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 300_000;
 const REFUSAL_STATUSES = [400, 403, 404, 409, 415];
 
 /** Leaves out the transfers of a visit whose create or delete the server has not answered. */

@@ -10,10 +10,9 @@ import { MAX_OPS_PER_REQUEST, MAX_REQUEST_BYTES } from '@/domain/limits';
 import { isDue } from './backoff';
 import { PARENT_MISSING } from './opQueue';
 
-/** Well inside the server's limit, so that a batch also gets through a slow link in time. */
-const MAX_BATCH_BYTES = MAX_REQUEST_BYTES / 4;
-/** A batch that has failed before is sent in smaller parts, in case it was too slow. */
-const MAX_OPS_PER_RETRY = 25;
+const BATCH_LIMITS = { opCount: MAX_OPS_PER_REQUEST, byteCount: MAX_REQUEST_BYTES / 4 };
+/** For ops that have failed before, in case the link is too slow for a whole batch. */
+const RETRY_LIMITS = { opCount: 25, byteCount: 32_000 };
 
 export interface OpSummary extends Omit<SyncOp, 'payload' | 'record'> {
   byteCount: number;
@@ -81,12 +80,12 @@ export function selectSendableOps(
 
 /** Returns the first ops that fit in one request, and always at least one. */
 export function takeBatch(sendableOps: readonly OpSummary[]): OpSummary[] {
-  const maxOpCount = sendableOps[0]?.lastError ? MAX_OPS_PER_RETRY : MAX_OPS_PER_REQUEST;
+  const limits = sendableOps[0]?.lastError ? RETRY_LIMITS : BATCH_LIMITS;
   const batch: OpSummary[] = [];
   let byteCount = 0;
-  for (const op of sendableOps.slice(0, maxOpCount)) {
+  for (const op of sendableOps.slice(0, limits.opCount)) {
     byteCount += op.byteCount;
-    if (batch.length > 0 && byteCount > MAX_BATCH_BYTES) break;
+    if (batch.length > 0 && byteCount > limits.byteCount) break;
     batch.push(op);
   }
   return batch;

@@ -13,6 +13,7 @@ import {
   takeBatch,
   type OpSummary,
 } from './opSelection';
+import { resetTransportAttempts } from './queueActions';
 import { reconcileRecord } from './reconcile';
 import { parseOpResults } from './replies';
 import { isCountedFailure, isRefusal, type SyncRuntime } from './runtime';
@@ -60,6 +61,7 @@ function sendBatch(runtime: SyncRuntime, batch: OpSummary[]): Promise<void> {
     const results = await requestResults(runtime, ops);
     await runInScope(context, async (scope) => {
       for (const [op, result] of results) await applyOpResult(scope, op, result);
+      await resetTransportAttempts(scope);
     });
   });
 }

@@ -1,5 +1,5 @@
 /** Retry, Resend and Discard. The engine notices the changed queue and sends it. */
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import { getDefinition, type RecordReference } from '@/database/entities';
 import { mediaTransfers } from '@/database/tables/mediaTransfers';
@@ -9,7 +9,7 @@ import type { MemberContext } from '@/database/types';
 import { hasFailed } from './backoff';
 import { discardRecordChanges } from './discard';
 import { deleteMediaAfterCommit } from './mediaFiles';
-import { createDeletePayload, isRefused, listOps } from './opQueue';
+import { createDeletePayload, isRefused, listOps, PARENT_MISSING } from './opQueue';
 import { listQueueItems, type MediaQueueItem, type QueueItem } from './queueItems';
 import { reconcileRecord, reconcileTransfer } from './reconcile';
 import { runInScope, type WriteScope } from './scope';
@@ -63,14 +63,24 @@ export function resendAll(context: MemberContext): Promise<void> {
   });
 }
 
+async function requeueOps(scope: WriteScope, condition?: SQL): Promise<void> {
+  const { transaction } = scope;
+  const isRetriedOp = and(gt(syncOps.attempts, 0), eq(syncOps.isRejected, false), condition);
+  const ops = await transaction.select().from(syncOps).where(isRetriedOp);
+  if (ops.length > 0) await transaction.update(syncOps).set(NO_BACKOFF).where(isRetriedOp);
+  for (const op of ops.filter(hasFailed)) await reconcileRecord(scope, op);
+}
+
+/** Call after a reply, so that only consecutive transport failures add up to "Sync failed". */
+export function resetTransportAttempts(scope: WriteScope): Promise<void> {
+  return requeueOps(scope, sql`${syncOps.lastError} ->> 'code' <> ${PARENT_MISSING}`);
+}
+
 /** Ends every backoff and requeues what failed for transport reasons. Op ids stay the same. */
 export function requeueFailedEntries(context: MemberContext): Promise<void> {
   return runInScope(context, async (scope) => {
     const { transaction } = scope;
-    const isRetriedOp = and(gt(syncOps.attempts, 0), eq(syncOps.isRejected, false));
-    const ops = await transaction.select().from(syncOps).where(isRetriedOp);
-    if (ops.length > 0) await transaction.update(syncOps).set(NO_BACKOFF).where(isRetriedOp);
-    for (const op of ops.filter(hasFailed)) await reconcileRecord(scope, op);
+    await requeueOps(scope);
 
     const isRetriedTransfer = and(
       gt(mediaTransfers.attempts, 0),
