@@ -20,7 +20,7 @@ class HealthView(PublicView):
     @extend_schema(operation_id="getHealth", responses={204: None})
     def get(self, request: Request) -> Response:
         """Report that the API process is reachable. Also answers HEAD."""
-        return Response(status=status.HTTP_204_NO_CONTENT, headers={"Cache-Control": "no-store"})
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:

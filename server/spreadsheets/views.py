@@ -116,8 +116,5 @@ class ExportView(SpreadsheetView):
 
 
 def _create_workbook_response(content: bytes, file_name: str) -> HttpResponse:
-    headers = {
-        "Cache-Control": "no-store",
-        "Content-Disposition": content_disposition_header(True, file_name),
-    }
+    headers = {"Content-Disposition": content_disposition_header(True, file_name)}
     return HttpResponse(content, content_type=XLSX_CONTENT_TYPE, headers=headers)

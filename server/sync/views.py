@@ -1,6 +1,5 @@
 from django.http import HttpResponse
 from django.utils.decorators import method_decorator
-from django.views.decorators.cache import cache_control
 from django.views.decorators.http import conditional_page
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.response import Response
@@ -33,7 +32,7 @@ ETAG_PARAMETERS = [
 ]
 
 
-@method_decorator([conditional_page, cache_control(private=True, no_cache=True)], name="dispatch")
+@method_decorator(conditional_page, name="dispatch")
 class CacheFillView(APIView):
     """Answers 304 when If-None-Match holds the ETag of the current content."""
 

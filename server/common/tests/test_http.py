@@ -13,3 +13,8 @@ def test_replies_are_compressed(admin_client, consultant):
     response = admin_client.get("/team", headers={"Accept-Encoding": "gzip"})
 
     assert len(json.loads(gzip.decompress(response.content))["members"]) == 2
+
+
+@pytest.mark.parametrize("path", ["/health", "/clinic", "/sync/changes", "/team"])
+def test_replies_stay_out_of_http_caches(admin_client, path):
+    assert admin_client.get(path).headers["Cache-Control"] == "no-store"
