@@ -34,4 +34,6 @@ export interface MemberContext {
   services: Services;
   memberId: string;
   clinicId: string;
+  /** The draft of the form being saved. The write that saves a record also deletes it. */
+  draftKey?: string;
 }

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { useConfirm, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { useMemberContext } from '@/session/hooks';
 import { discardDraft, readDraft, saveDraft } from '@/sync/drafts';
 
@@ -23,18 +24,24 @@ interface DraftFormOptions<Input extends FieldValues, Output> {
   defaultValues: NoInfer<Input>;
 }
 
+/** Pass `saveContext` to the command, whose transaction then deletes the draft too. */
+export type SaveHandler<Output, Result = void> = (
+  values: Output,
+  saveContext: MemberContext,
+) => Promise<Result>;
+
 export interface DraftForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   draftKey: string;
   /** Stores the current values even when they are unedited, as before opening the camera. */
   storeDraft: () => Promise<void>;
   /** Returns a press handler. `save` leaves the screen when it succeeds, with no question asked. */
-  handleSave: (save: (values: Output) => Promise<void>) => () => Promise<void>;
+  handleSave: (save: SaveHandler<Output>) => () => Promise<void>;
 }
 
 /**
  * The state of a full-screen form. Each edit is stored as a draft, which the form restores after
- * a kill. Leaving an edited form asks first, and leaving in any way deletes the draft.
+ * a kill. Leaving an edited form asks first, and saving or leaving deletes the draft.
  */
 export function useDraftForm<Input extends FieldValues, Output>({
   schema,
@@ -118,13 +125,13 @@ export function useDraftForm<Input extends FieldValues, Output>({
     });
   }, [context, draftKey, navigation]);
 
-  function handleSave(save: (values: Output) => Promise<void>): () => Promise<void> {
+  function handleSave(save: SaveHandler<Output>): () => Promise<void> {
     return () =>
       form.handleSubmit(async (values) => {
         if (progress.current.isSaving || progress.current.hasLeft) return;
         progress.current.isSaving = true;
         try {
-          await save(values);
+          await save(values, { ...context, draftKey });
         } finally {
           progress.current.isSaving = false;
         }

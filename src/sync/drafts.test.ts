@@ -33,10 +33,9 @@ test('saving the visit keeps the files of only the photos that it took', async (
   const { context, firstKey } = await openDraftWithTwoPhotos();
   const visit = buildVisit({ farmerId: 'farmer', memberId: context.memberId });
 
-  await runWrite(context, async (writer) => {
+  await runWrite({ ...context, draftKey: 'visit' }, async (writer) => {
     await writer.save('visit', visit);
     await writer.addPhotos(visit.id, [firstKey]);
-    await writer.deleteDraft('visit');
   });
 
   expect(context.device.files.listDocuments()).toEqual([
@@ -49,12 +48,20 @@ test('a failed save keeps the draft and its photo files', async () => {
   const { context } = await openDraftWithTwoPhotos();
   const fileNames = context.device.files.listDocuments();
 
-  const write = runWrite(context, async (writer) => {
-    await writer.deleteDraft('visit');
+  const write = runWrite({ ...context, draftKey: 'visit' }, async (writer) => {
+    await writer.save('visit', buildVisit({ farmerId: 'farmer', memberId: context.memberId }));
     throw new Error('refused');
   });
 
   await expect(write).rejects.toThrow('refused');
   expect(await readDraft(context.database, 'visit')).not.toBeNull();
   expect(context.device.files.listDocuments()).toEqual(fileNames);
+});
+
+test('a write that saves no record keeps the draft', async () => {
+  const { context } = await openDraftWithTwoPhotos();
+
+  await runWrite({ ...context, draftKey: 'visit' }, (writer) => writer.find('farmer', 'absent'));
+
+  expect(await readDraft(context.database, 'visit')).not.toBeNull();
 });

@@ -50,20 +50,22 @@ export interface Writer {
   removePhotos(visitId: string, mediaKeys: readonly string[]): Promise<void>;
   /** Queues a logo's upload and returns the logoUrl to save on the clinic. */
   addLogo(file: LocalFile): Promise<string>;
-  /** Deletes a draft and its unattached photos. Call it after addPhotos. */
-  deleteDraft(key: string): Promise<void>;
 }
 
-function createWriter(scope: WriteScope): Writer {
+function createWriter(scope: WriteScope, onSave: () => void): Writer {
   const { context, transaction } = scope;
+  const save: Writer['save'] = (entity, record, options) => {
+    onSave();
+    return saveRecord(scope, entity, record, options?.baseOpId);
+  };
   return {
     reader: transaction,
     find: (entity, id) => findRecord(transaction, entity, id),
-    save: (entity, record, options) => saveRecord(scope, entity, record, options?.baseOpId),
+    save,
     async update(entity, id, changes, options) {
       const row = await findRecord(transaction, entity, id);
       if (row === null) throw new Error(`No ${entity} has id ${id}.`);
-      await saveRecord(scope, entity, { ...row, ...changes, id }, options?.baseOpId);
+      await save(entity, { ...row, ...changes, id }, options);
     },
     delete: (entity, id) => deleteRecord(scope, { entity, entityId: id }),
     cancelBill: (billId) =>
@@ -83,14 +85,22 @@ function createWriter(scope: WriteScope): Writer {
     addPhotos: (visitId, mediaKeys) => addPhotos(scope, visitId, mediaKeys),
     removePhotos: (visitId, mediaKeys) => removePhotos(scope, visitId, mediaKeys),
     addLogo: (file) => addLogo(scope, file),
-    deleteDraft: (key) => deleteDraft(scope, key),
   };
 }
 
-/** Commits the rows and ops that `work` writes together, or nothing when it throws. */
+/**
+ * Commits the rows and ops that `work` writes together, or nothing when it throws. When `work`
+ * saves a record, the same transaction deletes the draft that `context.draftKey` names: a draft
+ * that outlived its save would overwrite the record when restored.
+ */
 export function runWrite<T>(
   context: MemberContext,
   work: (writer: Writer) => Promise<T>,
 ): Promise<T> {
-  return runInScope(context, (scope) => work(createWriter(scope)));
+  return runInScope(context, async (scope) => {
+    let hasSaved = false;
+    const result = await work(createWriter(scope, () => (hasSaved = true)));
+    if (hasSaved && context.draftKey !== undefined) await deleteDraft(scope, context.draftKey);
+    return result;
+  });
 }

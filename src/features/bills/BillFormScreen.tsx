@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, FormScreen, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { getBillEditError } from '@/domain/bills';
 import type { Bill } from '@/domain/records';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
 import { useDraftForm } from '@/forms/useDraftForm';
 import { useFormat } from '@/hooks/useFormat';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useMemberContext } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { billSchema, type BillInput } from './billSchema';
@@ -47,7 +47,6 @@ interface BillFormProps {
 
 function BillForm({ title, params, source, isRemoved }: BillFormProps): ReactElement {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const navigation = useNavigation<ScreenProps['navigation']>();
   const showToast = useToast();
   const defaultValues = useDefaultValues(source, params);
@@ -61,8 +60,8 @@ function BillForm({ title, params, source, isRemoved }: BillFormProps): ReactEle
     if (error === 'farmer_mismatch') form.setValue('consultancyId', null, { shouldDirty: true });
   }
 
-  async function submitBill(input: BillInput): Promise<void> {
-    const result = await saveBill(context, input);
+  async function submitBill(input: BillInput, saveContext: MemberContext): Promise<void> {
+    const result = await saveBill(saveContext, input);
     if (result !== 'saved') return showError(result);
     showToast(t('bills.form.saved'));
     if (editedBill) navigation.goBack();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, FormScreen, SectionHeader, Text, TextField, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { useDraftForm } from '@/forms/useDraftForm';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useMemberContext } from '@/session/hooks';
@@ -34,8 +35,8 @@ export function ProductFormScreen({
   }));
   const { form, handleSave } = useDraftForm({ schema: newProductSchema, defaultValues });
 
-  async function submitProduct(input: NewProductInput): Promise<void> {
-    const result = await addProductWithVariant(context, input);
+  async function submitProduct(input: NewProductInput, saveContext: MemberContext): Promise<void> {
+    const result = await addProductWithVariant(saveContext, input);
     if (result !== 'saved') return setSaveError(form.setError, 'product', result);
     showToast(t('catalog.productAdded', { name: input.name }));
     navigation.goBack();

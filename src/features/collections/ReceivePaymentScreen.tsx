@@ -15,6 +15,7 @@ import {
   Text,
   useToast,
 } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { getOutstandingBalance } from '@/domain/bills';
 import { allocatePayment } from '@/domain/dues';
 import { getFarmerDisplayName } from '@/domain/farmers';
@@ -62,8 +63,8 @@ function ReceivePaymentForm(props: ReceivePaymentFormProps): ReactElement {
   const balance = getOutstandingBalance(openBills);
   const name = getFarmerDisplayName(farmer);
 
-  async function submitPayment(input: PaymentInput): Promise<void> {
-    const result = await receivePayment(context, { ...input, farmerId: farmer.id, preview });
+  async function submitPayment(input: PaymentInput, saveContext: MemberContext): Promise<void> {
+    const result = await receivePayment(saveContext, { ...input, farmerId: farmer.id, preview });
     if (result === 'saved') {
       showToast(t('bills.payment.saved', { amount: format.formatMoney(input.amount) }));
       navigation.replace('Receipt', { receiptId: input.id });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
 import { useDraftForm } from '@/forms/useDraftForm';
 import { useToday } from '@/hooks/useToday';
@@ -42,8 +43,11 @@ function ConsultancyForm({ title, source, isRemoved }: ConsultancyFormProps): Re
   );
   const { form, handleSave } = useDraftForm({ schema: consultancySchema, defaultValues });
 
-  async function submitConsultancy(input: ConsultancyInput): Promise<void> {
-    const result = await saveConsultancy(context, input);
+  async function submitConsultancy(
+    input: ConsultancyInput,
+    saveContext: MemberContext,
+  ): Promise<void> {
+    const result = await saveConsultancy(saveContext, input);
     if (result === 'removed') {
       showToast(t('errors.recordRemoved'), 'danger');
     } else if (result === 'farmer_mismatch') {

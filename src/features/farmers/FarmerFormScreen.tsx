@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, FormScreen, useToast } from '@/components';
+import { Banner, Button, FormScreen, useConfirm, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { getPlotGroupId } from '@/domain/farmers';
 import type { Farmer } from '@/domain/records';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
@@ -21,6 +22,7 @@ import {
   getStoredFarmerValues,
   type FarmerInput,
 } from './farmerSchema';
+import { countOutdatedPlots } from './linkedPlots';
 
 interface FarmerFormProps {
   title: string;
@@ -34,6 +36,7 @@ function FarmerForm({ title, editedFarmer, sourcePlot, isRemoved }: FarmerFormPr
   const { t } = useTranslation();
   const context = useMemberContext();
   const navigation = useNavigation<RootScreenProps<'FarmerForm'>['navigation']>();
+  const confirm = useConfirm();
   const showToast = useToast();
   const [defaultValues] = useState(() =>
     editedFarmer
@@ -42,9 +45,28 @@ function FarmerForm({ title, editedFarmer, sourcePlot, isRemoved }: FarmerFormPr
   );
   const { form, handleSave } = useDraftForm({ schema: farmerSchema, defaultValues });
 
-  function runCommand(input: FarmerInput): Promise<SaveFarmerResult> {
-    if (editedFarmer) return updateFarmer(context, input);
-    return sourcePlot ? addPlot(context, sourcePlot.id, input) : createFarmer(context, input);
+  async function confirmLinkedPlotUpdate(input: FarmerInput): Promise<boolean> {
+    const count = await countOutdatedPlots(context, input);
+    if (count === 0) return false;
+    return confirm({
+      title: t('farmers.plots.update.title', { count }),
+      message: t('farmers.plots.update.message'),
+      confirmLabel: t('farmers.plots.update.all'),
+      cancelLabel: t('farmers.plots.update.one'),
+    });
+  }
+
+  async function runCommand(
+    input: FarmerInput,
+    saveContext: MemberContext,
+  ): Promise<SaveFarmerResult> {
+    if (editedFarmer) {
+      const updatesLinkedPlots = await confirmLinkedPlotUpdate(input);
+      return updateFarmer(saveContext, input, { updatesLinkedPlots });
+    }
+    return sourcePlot
+      ? addPlot(saveContext, sourcePlot.id, input)
+      : createFarmer(saveContext, input);
   }
 
   function leaveForm(farmerId: string): void {
@@ -54,8 +76,8 @@ function FarmerForm({ title, editedFarmer, sourcePlot, isRemoved }: FarmerFormPr
     else navigation.goBack();
   }
 
-  async function saveFarmer(input: FarmerInput): Promise<void> {
-    const result = await runCommand(input);
+  async function saveFarmer(input: FarmerInput, saveContext: MemberContext): Promise<void> {
+    const result = await runCommand(input, saveContext);
     if (result === 'removed') {
       showToast(t('errors.recordRemoved'), 'danger');
     } else if (result === 'duplicate_plot_name') {

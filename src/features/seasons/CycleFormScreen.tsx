@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, FormScreen, ListRow, useConfirm, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
 import { useDraftForm } from '@/forms/useDraftForm';
@@ -67,9 +68,9 @@ function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
     });
   }
 
-  async function submitCycle(input: CycleInput): Promise<void> {
+  async function submitCycle(input: CycleInput, saveContext: MemberContext): Promise<void> {
     if (input.status === 'active' && !(await confirmActivation(input))) return;
-    if ((await saveCycle(context, input)) === 'removed') {
+    if ((await saveCycle(saveContext, input)) === 'removed') {
       showToast(t('errors.recordRemoved'), 'danger');
       return;
     }

@@ -75,7 +75,7 @@ describe('saving', () => {
     const values = await loadVisitFormValues(context, { farmerId });
     await saveDraft(context, 'draft', values);
 
-    await saveVisit(context, visitSchema.parse(values), 'draft');
+    await saveVisit({ ...context, draftKey: 'draft' }, visitSchema.parse(values));
 
     expect(await readDraft(context.database, 'draft')).toBeNull();
   });
@@ -157,6 +157,16 @@ describe('cycle', () => {
 
     const params = { visitId: visit.id, startsVisit: true };
     expect(await saveAndReadCycleId(context, params)).toBe(activeCycle.id);
+  });
+
+  test('a visit started before day 0 joins the cycle that was added after it was planned', async () => {
+    const context = await openContext();
+    const visit = await storeVisit(context, { cycleId: null, status: 'planned' });
+    const cycle = buildSeasonCycle({ farmerId, defoliationDate: getDateFromToday(5) });
+    await storeRecords(context, { seasonCycle: [cycle] });
+
+    const params = { visitId: visit.id, startsVisit: true };
+    expect(await saveAndReadCycleId(context, params)).toBe(cycle.id);
   });
 
   test('a visit moved to another farmer leaves the first farmer’s cycle', async () => {

@@ -31,10 +31,15 @@ async function writeVisit(
   options?: SaveOptions,
 ): Promise<void> {
   const storedVisit = await writer.find('visit', fields.id);
-  const cycleArgs = { farmerId: fields.farmerId, visitDate: getLocalDate(fields.scheduledAt) };
+  const now = getCurrentInstant(context);
+  const cycleArgs = {
+    farmerId: fields.farmerId,
+    visitDate: getLocalDate(fields.scheduledAt),
+    today: getLocalDate(now),
+  };
   const cycleId = await resolveCycleId(writer.reader, cycleArgs, storedVisit);
   const visit = { photoKeys: [], pdfGeneratedAt: null, ...fields, cycleId, revisedAt: null };
-  const revisedAt = getRevisedAt(storedVisit, visit, getCurrentInstant(context));
+  const revisedAt = getRevisedAt(storedVisit, visit, now);
   await writer.save('visit', { ...visit, revisedAt }, options);
 }
 
@@ -60,12 +65,8 @@ async function canAssign(
   return assignee !== null && hasFarmerAccess(writer.reader, assignee, farmer);
 }
 
-/** Writes nothing unless the result is "saved". `draftKey` names the draft that holds the photos. */
-export function saveVisit(
-  context: MemberContext,
-  input: VisitInput,
-  draftKey?: string,
-): Promise<SaveVisitResult> {
+/** Writes nothing unless the result is "saved". */
+export function saveVisit(context: MemberContext, input: VisitInput): Promise<SaveVisitResult> {
   const { baseOpId, isNew, schedule, purchase, photos, ...fields } = input;
   return runWrite(context, async (writer) => {
     const stored = await writer.find('visit', input.id);
@@ -84,7 +85,6 @@ export function saveVisit(
     await writeVisit(writer, context, { ...fields, ...schedule, ...purchase }, { baseOpId });
     await writer.removePhotos(input.id, photos.removedKeys);
     await writer.addPhotos(input.id, photos.addedKeys);
-    if (draftKey) await writer.deleteDraft(draftKey);
     return 'saved';
   });
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatFieldMessage, TextField, useConfirm } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { formatBillNumber } from '@/domain/billNumbers';
 import { useDraftForm } from '@/forms/useDraftForm';
-import { useMemberContext } from '@/session/hooks';
 
 import { saveBillingSettings } from '../commands';
 import type { ClinicSettings } from '../queries';
@@ -14,7 +14,6 @@ import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function BillingForm({ clinic }: ClinicSettings): ReactElement {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const confirm = useConfirm();
   const { form, handleSave } = useDraftForm({
     schema: billingSchema,
@@ -36,9 +35,9 @@ export function BillingForm({ clinic }: ClinicSettings): ReactElement {
     });
   }
 
-  async function submitBilling(input: BillingInput): Promise<boolean> {
+  async function submitBilling(input: BillingInput, saveContext: MemberContext): Promise<boolean> {
     if (input.nextBillNo > clinic.nextBillNo && !(await confirmRaise(input))) return false;
-    const result = await saveBillingSettings(context, input);
+    const result = await saveBillingSettings(saveContext, input);
     if (result.status === 'number_lowered') {
       const message = formatFieldMessage('clinic.errors.numberLowered', { min: result.minBillNo });
       form.setError('nextBillNo', { message }, { shouldFocus: true });

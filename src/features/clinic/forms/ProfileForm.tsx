@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame, TextField } from '@/components';
 import { parsePhone } from '@/domain/phones';
 import { useDraftForm } from '@/forms/useDraftForm';
-import { useMemberContext } from '@/session/hooks';
 
 import { saveClinicProfile } from '../commands';
 import { PdfHeaderPreview } from '../previews';
@@ -16,7 +15,6 @@ import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function ProfileForm({ clinic, logoDataUri }: ClinicSettings): ReactElement {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const { form, handleSave } = useDraftForm({
     schema: profileSchema,
     defaultValues: {
@@ -45,7 +43,7 @@ export function ProfileForm({ clinic, logoDataUri }: ClinicSettings): ReactEleme
     <SettingsFormScreen
       title={t('clinic.profile.title')}
       handleSave={handleSave}
-      save={(input) => saveClinicProfile(context, input)}
+      save={(input, saveContext) => saveClinicProfile(saveContext, input)}
     >
       <TextField control={control} name="name" kind="name" label={t('clinic.profile.name')} />
       <TextField

@@ -8,7 +8,6 @@ import { getDefaultReminderTemplate } from '@/documents/reminderText';
 import type { Language } from '@/domain/records';
 import { REMINDER_PLACEHOLDERS, REMINDER_TEMPLATE_FIELDS } from '@/domain/reminders';
 import { useDraftForm } from '@/forms/useDraftForm';
-import { useMemberContext } from '@/session/hooks';
 
 import { saveReminderTemplate } from '../commands';
 import { ReminderPreview } from '../previews';
@@ -22,7 +21,6 @@ interface ReminderFormProps extends ClinicSettings {
 
 export function ReminderForm({ clinic, language }: ReminderFormProps): ReactElement {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const defaultTemplate = getDefaultReminderTemplate(language);
   const { form, handleSave } = useDraftForm({
     schema: reminderSchema,
@@ -56,7 +54,7 @@ export function ReminderForm({ clinic, language }: ReminderFormProps): ReactElem
     <SettingsFormScreen
       title={t('clinic.reminder.title')}
       handleSave={handleSave}
-      save={(input) => saveReminderTemplate(context, input)}
+      save={(input, saveContext) => saveReminderTemplate(saveContext, input)}
     >
       <TextField
         control={form.control}

@@ -3,12 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
+import type { SaveHandler } from '@/forms/useDraftForm';
 
 interface SettingsFormScreenProps<Input> {
   title: string;
-  handleSave: (save: (input: Input) => Promise<void>) => () => Promise<void>;
+  handleSave: (save: SaveHandler<Input>) => () => Promise<void>;
   /** Resolves to false when the form must stay open. */
-  save: (input: Input) => Promise<boolean | void>;
+  save: SaveHandler<Input, boolean | void>;
   children: ReactNode;
 }
 
@@ -23,8 +25,8 @@ export function SettingsFormScreen<Input>({
   const navigation = useNavigation();
   const showToast = useToast();
 
-  async function submitSettings(input: Input): Promise<void> {
-    if ((await save(input)) === false) return;
+  async function submitSettings(input: Input, saveContext: MemberContext): Promise<void> {
+    if ((await save(input, saveContext)) === false) return;
     showToast(t('clinic.saved'));
     navigation.goBack();
   }

@@ -12,6 +12,7 @@ import {
   TextField,
   useToast,
 } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { ANCHOR_TYPES } from '@/domain/records';
 import { RemovedRecordBanner } from '@/forms/FormLoader';
 import { useDraftForm } from '@/forms/useDraftForm';
@@ -74,8 +75,8 @@ export function TemplateForm({ title, source, isRemoved }: TemplateFormProps): R
   const { control } = form;
   const { isNew, ownerId } = defaultValues;
 
-  async function submitTemplate(input: TemplateInput): Promise<void> {
-    const result = await saveTemplate(context, input);
+  async function submitTemplate(input: TemplateInput, saveContext: MemberContext): Promise<void> {
+    const result = await saveTemplate(saveContext, input);
     if (result !== 'done') {
       showToast(t(FAILURE_MESSAGE_KEYS[result]), 'danger');
       return;

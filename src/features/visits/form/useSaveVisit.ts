@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { formatFieldMessage, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { MAX_PHOTO_COUNT } from '@/domain/limits';
 import type { DraftForm } from '@/forms/useDraftForm';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useMemberContext } from '@/session/hooks';
 
 import { saveVisit, type SaveVisitResult } from '../commands';
 import { useVisitSharing } from '../useVisitSharing';
@@ -33,18 +33,16 @@ const FIELD_ERRORS: Record<
 /** Returns the press handlers of "Save" and "Save and share". A failure keeps the form as it is. */
 export function useSaveVisit({
   form,
-  draftKey,
   handleSave,
 }: DraftForm<VisitFormValues, VisitInput>): Record<'save' | 'saveAndShare', () => Promise<void>> {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const navigation = useNavigation<RootScreenProps<'VisitForm'>['navigation']>();
   const showToast = useToast();
   const { sharePdf } = useVisitSharing();
 
-  async function trySave(input: VisitInput): Promise<boolean> {
+  async function trySave(input: VisitInput, saveContext: MemberContext): Promise<boolean> {
     try {
-      const result = await saveVisit(context, input, draftKey);
+      const result = await saveVisit(saveContext, input);
       if (result === 'saved') return true;
       if (result === 'removed') {
         showToast(t('errors.recordRemoved'), 'danger');
@@ -59,8 +57,12 @@ export function useSaveVisit({
     return false;
   }
 
-  async function submit(input: VisitInput, sharesPdf: boolean): Promise<void> {
-    if (!(await trySave(input))) return;
+  async function submit(
+    input: VisitInput,
+    saveContext: MemberContext,
+    sharesPdf: boolean,
+  ): Promise<void> {
+    if (!(await trySave(input, saveContext))) return;
     showToast(t('visits.form.saved'));
     const isOpenedFromDetail = navigation.getState().routes.at(-2)?.name === 'VisitDetail';
     if (isOpenedFromDetail || (input.status === 'planned' && !sharesPdf)) navigation.goBack();
@@ -69,7 +71,7 @@ export function useSaveVisit({
   }
 
   return {
-    save: handleSave((input) => submit(input, false)),
-    saveAndShare: handleSave((input) => submit(input, true)),
+    save: handleSave((input, saveContext) => submit(input, saveContext, false)),
+    saveAndShare: handleSave((input, saveContext) => submit(input, saveContext, true)),
   };
 }
