@@ -1,8 +1,17 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@/theme/tokens';
 import { textVariants } from '@/theme/typography';
+
+/**
+ * For names and searches. On Android, `autoCorrect: false` also hides the suggestions, from which
+ * a transliterating keyboard offers Devanagari. Unset, it suggests without correcting.
+ */
+export const UNCORRECTED_TEXT: TextInputProps = Platform.select({
+  android: {},
+  default: { autoCorrect: false },
+});
 
 interface InputProps extends TextInputProps {
   accessibilityLabel: string;

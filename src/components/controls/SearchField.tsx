@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { IconButton } from './IconButton';
-import { Input } from './Input';
+import { Input, UNCORRECTED_TEXT } from './Input';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -28,7 +28,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         onChangeText={onChange}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
-        autoCorrect={false}
+        {...UNCORRECTED_TEXT}
         returnKeyType="search"
       />
       {value !== '' && (

@@ -14,14 +14,29 @@ import { View, type ScrollView, type TextInput } from 'react-native';
 
 /** Leaves a revealed input's label visible above it. */
 const REVEAL_MARGIN = 40;
+/** The bit of compareDocumentPosition's result that marks a later node. */
+const DOCUMENT_POSITION_FOLLOWING = 4;
 
 interface GroupInput {
   id: string;
   input: TextInput | null;
 }
 
+/** A field can mount above existing ones, as a new bill line does above the discount. */
+function insertInput(inputs: GroupInput[], entry: GroupInput): GroupInput[] {
+  const index = inputs.findIndex(
+    ({ input }) =>
+      input &&
+      entry.input &&
+      entry.input.compareDocumentPosition(input) & DOCUMENT_POSITION_FOLLOWING,
+  );
+  return index === -1
+    ? [...inputs, entry]
+    : [...inputs.slice(0, index), entry, ...inputs.slice(index)];
+}
+
 interface FieldGroupValue {
-  /** The group's text inputs, in mounting order. */
+  /** The group's text inputs, in layout order. */
   inputs: GroupInput[];
   /** Returns a function that removes the input. */
   addInput: (entry: GroupInput) => () => void;
@@ -48,7 +63,7 @@ export function FieldGroup({ scrollRef, className, children, ref }: FieldGroupPr
   const [inputs, setInputs] = useState<GroupInput[]>([]);
 
   const addInput = useCallback((entry: GroupInput) => {
-    setInputs((current) => [...current, entry]);
+    setInputs((current) => insertInput(current, entry));
     return () => setInputs((current) => current.filter((other) => other !== entry));
   }, []);
 

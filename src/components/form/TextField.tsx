@@ -9,10 +9,10 @@ import {
 } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
-import { Input } from '../controls/Input';
+import { Input, UNCORRECTED_TEXT } from '../controls/Input';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { FieldFrame, getBorderClassName } from './FieldFrame';
@@ -24,15 +24,18 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 const KINDS = {
   text: { autoCapitalize: 'sentences' },
   multiline: { autoCapitalize: 'sentences', multiline: true },
-  name: { autoCapitalize: 'words', autoCorrect: false },
+  name: { ...UNCORRECTED_TEXT, autoCapitalize: 'words' },
   verbatim: VERBATIM,
   uppercase: { ...VERBATIM, autoCapitalize: 'characters' },
   email: { ...VERBATIM, keyboardType: 'email-address', autoComplete: 'email' },
   phone: { keyboardType: 'phone-pad' },
   integer: { keyboardType: 'number-pad' },
   decimal: { keyboardType: 'decimal-pad' },
-  // The numeric keypads of iOS have no minus sign. Android shows its default keyboard for this.
-  signed: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' },
+  // The numeric keypads of iOS have no minus sign.
+  signed: {
+    ...VERBATIM,
+    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  },
   password: { ...VERBATIM, autoComplete: 'current-password' },
   'new-password': { ...VERBATIM, autoComplete: 'new-password' },
 } as const satisfies Record<string, TextInputProps>;

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { TextInput } from 'react-native';
 
 import { i18n } from '@/i18n';
 
@@ -9,11 +10,12 @@ import { FieldGroup } from './FieldGroup';
 import { formatFieldMessage } from './fieldMessage';
 import { TextField } from './TextField';
 
-function ExampleForm() {
-  const { control } = useForm({ defaultValues: { name: '', village: '', code: '' } });
+function ExampleForm({ hasPlot = false }) {
+  const { control } = useForm({ defaultValues: { name: '', plot: '', village: '', code: '' } });
   return (
     <FieldGroup>
-      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="name" kind="name" label="Name" />
+      {hasPlot && <TextField control={control} name="plot" label="Plot" />}
       <TextField control={control} name="village" label="Village" />
       <CodeField control={control} name="code" label="Code" length={6} />
     </FieldGroup>
@@ -25,6 +27,30 @@ test('the return key is "next" on each text field but the last', () => {
 
   expect(screen.getByLabelText('Name')).toHaveProp('returnKeyType', 'next');
   expect(screen.getByLabelText('Village')).toHaveProp('returnKeyType', 'done');
+});
+
+test('a field that mounts later follows its position in the return key order', () => {
+  const labels = ['Name', 'Plot', 'Village'];
+  const getIndex = (input: unknown) =>
+    labels.indexOf(String((input as TextInput).props.accessibilityLabel));
+  jest.spyOn(TextInput.prototype, 'compareDocumentPosition').mockImplementation(function (
+    this: TextInput,
+    other,
+  ) {
+    return getIndex(other) > getIndex(this) ? 4 : 2;
+  });
+  render(<ExampleForm />);
+
+  screen.rerender(<ExampleForm hasPlot />);
+
+  expect(screen.getByLabelText('Plot')).toHaveProp('returnKeyType', 'next');
+  expect(screen.getByLabelText('Village')).toHaveProp('returnKeyType', 'done');
+});
+
+test("a name field leaves Android's keyboard suggestions on", () => {
+  render(<ExampleForm />);
+
+  expect(screen.getByLabelText('Name')).not.toHaveProp('autoCorrect', false);
 });
 
 test('a code field keeps only the digits of pasted text', () => {

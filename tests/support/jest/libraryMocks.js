@@ -16,6 +16,10 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// React Native's mock of a native view lacks this DOM method. 0 keeps fields in mounting order.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.compareDocumentPosition = () =>
+  0;
+
 // The measurement half of FlashList's jestSetup.js. Its other half names an export that 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };
