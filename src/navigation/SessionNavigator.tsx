@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { UiProvider } from '@/components';
 import { FailureScreen } from '@/features/startup/FailureScreen';
+import { LoadingScreen } from '@/features/startup/LoadingScreen';
 import { useServices } from '@/services/context';
 import { useSessionController, useSessionState } from '@/session/hooks';
 import { MemberProvider } from '@/session/MemberProvider';
@@ -22,13 +23,13 @@ export function ScreenHost({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-export function SessionNavigator(): ReactNode {
+export function SessionNavigator(): ReactElement {
   const controller = useSessionController();
   const state = useSessionState();
 
   switch (state.status) {
     case 'loading':
-      return null;
+      return <LoadingScreen />;
     case 'failed':
       return (
         <ScreenHost key="failed">
