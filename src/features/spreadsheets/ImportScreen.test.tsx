@@ -120,7 +120,7 @@ test('the template opens in the share sheet', async () => {
   await openMoreRow(app, 'Import from a spreadsheet');
   await app.press('Import farmers');
 
-  await app.press('Get a template');
+  await app.press('Get a blank sheet');
 
   await waitUntil(() =>
     expect(app.device.sharing.events).toMatchObject([

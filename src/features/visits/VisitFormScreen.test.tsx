@@ -102,7 +102,7 @@ test('phone advice gets no allowance warning', async () => {
   const { app } = await openFormWithUsedAllowance();
   await app.findByText('No included visits left');
 
-  await app.press('Phone call');
+  await app.press('Phone advice');
 
   expect(await app.findByText(/does not use an included visit/)).toBeOnTheScreen();
   expect(app.queryByText('No included visits left')).toBeNull();
