@@ -41,4 +41,6 @@ def delete_unused_logos(clinic: Clinic) -> None:
             is_deleted=False,
             created_at__lt=timezone.now() - UNUSED_LOGO_AGE,
         )
-        discard_media(logos.exclude(key=get_logo_key(lock.clinic.logo_url)))
+        if lock.clinic.logo_url is not None:
+            logos = logos.exclude(key=get_logo_key(lock.clinic.logo_url))
+        discard_media(logos)

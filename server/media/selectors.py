@@ -13,8 +13,8 @@ from media.models import MediaFile
 MEDIA_PATH_PREFIX = "/media/"
 
 
-def get_logo_key(logo_url: str | None) -> str | None:
-    return logo_url.removeprefix(MEDIA_PATH_PREFIX) if logo_url else None
+def get_logo_key(logo_url: str) -> str:
+    return logo_url.removeprefix(MEDIA_PATH_PREFIX)
 
 
 def find_visible_media(member: Member, key: UUID) -> MediaFile | None:

@@ -14,7 +14,7 @@ from farmers.selectors import can_see_farmer
 from farmers.services import record_farmer_activity
 from media.images import EncodedImage, encode_image
 from media.models import MediaFile, MediaPurpose
-from media.selectors import find_visible_media, get_logo_key
+from media.selectors import MEDIA_PATH_PREFIX, find_visible_media
 from media.storage import create_file_name, delete_files_later, write_file
 from sync.removals import find_tombstone
 from visits.models import Visit
@@ -59,7 +59,7 @@ def delete_media(member: Member, key: UUID) -> None:
             _publish_photo_change(lock, member, media.visit)
         else:
             _check_logo_permission(member)
-            if get_logo_key(lock.clinic.logo_url) == str(key):
+            if lock.clinic.logo_url == f"{MEDIA_PATH_PREFIX}{key}":
                 lock.clinic.logo_url = None
                 lock.save_record(lock.clinic)
         discard_media(MediaFile.objects.filter(key=key))

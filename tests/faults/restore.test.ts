@@ -1,7 +1,7 @@
 import type { Bill } from '@/domain/records';
 
 import { Deployment, hasBackupPrograms } from './deployment';
-import { runRestoreScenario } from './restoreScenario';
+import { runRestoreScenario, type RestoreOutcome } from './restoreScenario';
 
 const SCENARIO_TIMEOUT_MS = 600_000;
 const describeRestore = hasBackupPrograms() ? describe : describe.skip;
@@ -12,7 +12,7 @@ function summarizeBills(bills: Bill[]): string[] {
 
 describeRestore('the documented backup and restore (needs pg_dump and rsync)', () => {
   let deployment: Deployment;
-  let outcome: Awaited<ReturnType<typeof runRestoreScenario>>;
+  let outcome: RestoreOutcome;
 
   beforeAll(async () => {
     deployment = new Deployment();

@@ -1,6 +1,6 @@
 /** An admin and a consultant work before and after a backup, and recover from its restore. */
 import { listRecords } from '@/database/rows';
-import type { MinorUnits } from '@/domain/records';
+import type { Bill, Farmer, MinorUnits, Payment } from '@/domain/records';
 import { cancelBill, recordPayment, saveBill } from '@/features/bills/commands';
 import { setClinicLogo } from '@/features/clinic/commands';
 import { resendAll } from '@/sync/queueActions';
@@ -18,6 +18,28 @@ import type { Deployment } from './deployment';
 
 /** The number after B-4, the highest that a phone holds at the restore. */
 const NEXT_BILL_NO = 5;
+
+interface ServerState {
+  farmers: Farmer[];
+  bills: Bill[];
+  payments: Payment[];
+  /** The HTTP status of each photo and of the logo, by path. */
+  mediaStatuses: Record<string, number>;
+}
+
+/** Each list of queues or of phones' bills has the admin's first, then the consultant's. */
+export interface RestoreOutcome {
+  consultantId: string;
+  /** In the order in which the bills were made. */
+  billIds: string[];
+  stateAtBackup: ServerState;
+  stateBeforeLoss: ServerState;
+  restoredState: ServerState;
+  queuesAfterRestore: string[][];
+  finalState: ServerState;
+  finalQueues: string[][];
+  finalPhoneBills: Bill[][];
+}
 
 async function createBill(phone: TestPhone, farmerId: string): Promise<string> {
   const input = buildBillInput({ farmerId });
@@ -42,12 +64,12 @@ async function syncPhones(phones: TestPhone[]): Promise<void> {
 async function workBeforeBackup(admin: TestPhone, consultant: TestPhone) {
   const farmer = buildFarmer({ name: 'Backed up', createdBy: consultant.memberId });
   await saveRecord(consultant, 'farmer', farmer);
-  const { visit, photoKey } = await saveVisitWithPhoto(consultant, farmer.id);
+  const { visit } = await saveVisitWithPhoto(consultant, farmer.id);
   const billId = await createBill(consultant, farmer.id);
   await payBill(consultant, billId, 100_00);
   await replaceLogo(admin);
   await syncPhones([consultant, admin]);
-  return { farmerId: farmer.id, visitId: visit.id, photoKey, billId };
+  return { farmerId: farmer.id, visitId: visit.id, billId };
 }
 
 async function workAfterBackup(
@@ -57,11 +79,11 @@ async function workAfterBackup(
 ) {
   await updateRecord(consultant, 'farmer', backedUp.farmerId, { village: 'Edited' });
   await payBill(consultant, backedUp.billId, 200_00);
-  const addedPhotoKey = await addPhoto(consultant, backedUp.visitId);
+  await addPhoto(consultant, backedUp.visitId);
 
   const farmer = buildFarmer({ name: 'Lost', village: 'New', createdBy: consultant.memberId });
   await saveRecord(consultant, 'farmer', farmer);
-  const { photoKey } = await saveVisitWithPhoto(consultant, farmer.id);
+  await saveVisitWithPhoto(consultant, farmer.id);
   const paidBillId = await createBill(consultant, farmer.id);
   await payBill(consultant, paidBillId, 1000_00);
   await syncPhones([consultant, admin]);
@@ -71,10 +93,7 @@ async function workAfterBackup(
   await cancelBill(admin, { billId: cancelledBillId });
   await replaceLogo(admin);
   await syncPhones([admin, consultant]);
-  return {
-    photoKeys: [addedPhotoKey, photoKey],
-    billIds: [paidBillId, cancelledBillId, unpaidBillId],
-  };
+  return [paidBillId, cancelledBillId, unpaidBillId];
 }
 
 /** Returns "<state> <entity or transfer kind>" for each item of Sync status, sorted. */
@@ -85,7 +104,7 @@ async function describeQueue(phone: TestPhone): Promise<string[]> {
     .sort();
 }
 
-async function readServerState(account: TestAccount) {
+async function readServerState(account: TestAccount): Promise<ServerState> {
   const [clinic] = await fetchServerRecords(account, 'clinic');
   const visits = await fetchServerRecords(account, 'visit');
   const mediaPaths = visits.flatMap((visit) => visit.photoKeys.map((key) => `/media/${key}`));
@@ -102,7 +121,7 @@ async function readServerState(account: TestAccount) {
   };
 }
 
-export async function runRestoreScenario(deployment: Deployment) {
+export async function runRestoreScenario(deployment: Deployment): Promise<RestoreOutcome> {
   const server = await deployment.install();
   const accounts = await server.createClinic({ name: 'Clinic', members: buildClinicAccounts() });
   const [adminAccount, consultantAccount] = accounts as [TestAccount, TestAccount];
@@ -113,7 +132,7 @@ export async function runRestoreScenario(deployment: Deployment) {
   const backedUp = await workBeforeBackup(admin, consultant);
   await deployment.backUp();
   const stateAtBackup = await readServerState(adminAccount);
-  const lost = await workAfterBackup(admin, consultant, backedUp);
+  const lostBillIds = await workAfterBackup(admin, consultant, backedUp);
   const stateBeforeLoss = await readServerState(adminAccount);
 
   const { apiUrl } = await deployment.restore(admin.clinicId, NEXT_BILL_NO);
@@ -132,7 +151,7 @@ export async function runRestoreScenario(deployment: Deployment) {
   for (const phone of phones) await resendAll(phone);
   await syncPhones(phones);
 
-  const billIds = [backedUp.billId, ...lost.billIds, newBillId];
+  const billIds = [backedUp.billId, ...lostBillIds, newBillId];
   return {
     consultantId: consultant.memberId,
     billIds,
