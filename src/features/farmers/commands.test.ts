@@ -63,6 +63,45 @@ describe('createFarmer', () => {
   });
 });
 
+describe('updateFarmer with linked plots', () => {
+  const plot = buildFarmer({ plotGroupId: farmerId, plotName: 'East plot', village: 'Jat' });
+
+  async function editAndReadPlot(fields: object, updatesLinkedPlots: boolean) {
+    const context = await openContext();
+    await storeRecords(context, { farmer: [plot] });
+    await updateFarmer(context, buildEditInput(fields), { updatesLinkedPlots });
+    return getFarmer(context, { farmerId: plot.id });
+  }
+
+  test('copies the name, phone and language when asked', async () => {
+    const fields = { name: 'Ramesh B. Patil', phone: '9822012345', language: 'mr' };
+
+    expect(await editAndReadPlot(fields, true)).toMatchObject(fields);
+  });
+
+  test('keeps the village of the other plot', async () => {
+    const fields = { phone: '9822012345', village: 'Atpadi' };
+
+    expect(await editAndReadPlot(fields, true)).toMatchObject({ village: 'Jat' });
+  });
+
+  test('leaves the other plot unless asked', async () => {
+    expect(await editAndReadPlot({ phone: '9822012345' }, false)).toMatchObject({
+      phone: plot.phone,
+    });
+  });
+
+  test('refuses a copied name that would make two plots read alike', async () => {
+    const context = await openContext();
+    await storeRecords(context, { farmer: [plot] });
+    const input = buildEditInput({ name: 'Ramesh B. Patil', plotName: 'East plot' });
+
+    const result = await updateFarmer(context, input, { updatesLinkedPlots: true });
+
+    expect(result).toBe('duplicate_plot_name');
+  });
+});
+
 describe('updateFarmer', () => {
   test('keeps an archiving that happened while the form was open', async () => {
     const context = await openContext();

@@ -9,17 +9,14 @@ import { runWrite, type Writer } from '@/sync/writer';
 
 import { countFarmerRecords, listLinkedPlots } from './detailQueries';
 import type { FarmerInput } from './farmerSchema';
+import { getPersonChanges } from './linkedPlots';
 import { requireManagedFarmer, shareFarmer } from './sharing';
 
 export type SaveFarmerResult = 'saved' | 'removed' | 'duplicate_plot_name';
 
 /** Pickers and PDFs tell linked plots apart only by their display names. */
-async function hasDuplicatePlotName(
-  reader: DatabaseReader,
-  farmer: Pick<Farmer, 'id' | 'name' | 'plotName' | 'plotGroupId'>,
-): Promise<boolean> {
+function hasDuplicatePlotName(farmer: Pick<Farmer, 'name' | 'plotName'>, plots: Farmer[]): boolean {
   const displayName = getFarmerDisplayName(farmer).toLowerCase();
-  const plots = await listLinkedPlots(reader, farmer);
   return plots.some((plot) => getFarmerDisplayName(plot).toLowerCase() === displayName);
 }
 
@@ -57,7 +54,8 @@ export function addPlot(
     const source = await writer.find('farmer', sourceFarmerId);
     if (source === null) return 'removed';
     const plot = { ...input, plotGroupId: getPlotGroupId(source) };
-    if (await hasDuplicatePlotName(writer.reader, plot)) return 'duplicate_plot_name';
+    const linkedPlots = await listLinkedPlots(writer.reader, plot);
+    if (hasDuplicatePlotName(plot, linkedPlots)) return 'duplicate_plot_name';
     await saveNewFarmer(writer, context, plot);
 
     const shares = await writer.reader
@@ -72,16 +70,25 @@ export function addPlot(
   });
 }
 
+/** `updatesLinkedPlots` copies a changed name, phone or language to the farmer's other plots. */
 export function updateFarmer(
   context: MemberContext,
   { baseOpId, ...fields }: FarmerInput,
+  { updatesLinkedPlots = false } = {},
 ): Promise<SaveFarmerResult> {
   return runWrite(context, async (writer) => {
     const stored = await writer.find('farmer', fields.id);
     if (stored === null) return 'removed';
     const farmer = { ...stored, ...fields };
-    if (await hasDuplicatePlotName(writer.reader, farmer)) return 'duplicate_plot_name';
+    const changes = updatesLinkedPlots ? getPersonChanges(stored, farmer) : {};
+    const storedPlots = await listLinkedPlots(writer.reader, farmer);
+    const plots = storedPlots.map((plot) => ({ ...plot, ...changes }));
+    if (hasDuplicatePlotName(farmer, plots)) return 'duplicate_plot_name';
+
     await writer.save('farmer', farmer, { baseOpId });
+    if (updatesLinkedPlots) {
+      for (const plot of plots) await writer.save('farmer', plot);
+    }
     return 'saved';
   });
 }

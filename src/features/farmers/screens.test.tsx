@@ -125,6 +125,25 @@ test('an added plot links back to the first plot', async () => {
   expect(await app.findByRole('button', { name: 'East plot' })).toBeOnTheScreen();
 });
 
+test('a new phone is offered to the farmer’s other plot', async () => {
+  const plot = buildFarmer({ plotGroupId: farmerId, plotName: 'East plot', phone: '9876543210' });
+  const app = await openList({ farmer: [plot] });
+  await app.press(/^Ramesh Patil · East plot/);
+  await app.press('More actions');
+  await app.press('Edit farmer');
+  await app.fillField('Phone', '9822012345');
+
+  await app.press('Save');
+  await app.press('Update all plots');
+
+  await waitUntil(async () =>
+    expect(await fetchServerRecords(admin, 'farmer')).toMatchObject([
+      { phone: '9822012345' },
+      { phone: '9822012345' },
+    ]),
+  );
+});
+
 test('the delete confirmation counts the records that go with the farmer', async () => {
   const visit = { farmerId, memberId: admin.id };
   const app = await openMenu({
