@@ -82,10 +82,13 @@ export function isBillOverdue(
   return (bill.status === 'unpaid' || bill.status === 'partial') && bill.dueDate < today;
 }
 
-/** A zero-total bill is paid but has no payments, so it stays editable. */
+/**
+ * A zero-total bill is paid but has no payments, so it stays editable. So does a total below
+ * paidAmount, which comes from an offline edit that the server refuses and its author must correct.
+ */
 export function getBillEditError(bill: BillState): BillEditError | null {
   if (bill.status === 'cancelled') return 'bill_cancelled';
-  return bill.status === 'paid' && bill.paidAmount > 0 ? 'bill_paid' : null;
+  return bill.paidAmount > 0 && bill.paidAmount === bill.total ? 'bill_paid' : null;
 }
 
 export function getBillChangeError(

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { CalendarDate, Language } from '@/domain/records';
+import type { ItemReference } from '@/features/catalog/levels';
 import type { Figure, ReportFilter } from '@/features/reports/conditions';
 
 export type AuthRoutes = {
@@ -57,7 +58,8 @@ export type RootRoutes = {
   ReportRecords: { figure: Figure; filter: ReportFilter };
   MonthEnd: { memberId: string | null };
 
-  Catalog: undefined;
+  /** With `editedItem`, the screen opens that item's sheet and closes with it. */
+  Catalog: { editedItem?: ItemReference } | undefined;
   ProductForm: { typeName?: string };
   ClinicSettings: undefined;
   ClinicForm: { section: 'profile' | 'billing' } | { section: 'reminder'; language: Language };

@@ -80,3 +80,15 @@ test('no figure goes to the farmer while the server has refused a change to a bi
     await sendReminder(phone, { farmerId }),
   ]).toEqual(['bill_rejected', 'bill_rejected', 'bill_rejected']);
 });
+
+test('an edit that the server refused as below the paid amount can be corrected', async () => {
+  const { admin, phone, billId, farmerId } = await openOutdatedPhone();
+  const input = buildBillInput({ id: billId, farmerId, discountType: 'amount' });
+  await saveBill(phone, { ...input, discountValue: '700' });
+  await phone.sync();
+
+  await saveBill(phone, { ...input, discountValue: '500' });
+  await phone.sync();
+
+  expect(await fetchServerRecords(admin, 'bill')).toMatchObject([{ total: 500_00 }]);
+});

@@ -26,12 +26,13 @@ import {
   type EditedItem,
 } from './forms/editedItem';
 import { ItemEditor } from './forms/ItemEditor';
+import { StoredItemEditor } from './forms/StoredItemEditor';
 import { ItemMenu } from './ItemMenu';
 import { listProductTypes } from './queries';
 import type { CatalogRow } from './treeQueries';
 import { useCatalogTree } from './useCatalogTree';
 
-export function CatalogScreen({ navigation }: RootScreenProps<'Catalog'>): ReactElement {
+export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const { services } = useMemberContext();
@@ -142,6 +143,9 @@ export function CatalogScreen({ navigation }: RootScreenProps<'Catalog'>): React
         />
       )}
       {editedItem && <ItemEditor item={editedItem} onClose={() => setEditedItem(null)} />}
+      {isAdmin && route.params?.editedItem && (
+        <StoredItemEditor reference={route.params.editedItem} onClose={() => navigation.goBack()} />
+      )}
     </StackScreen>
   );
 }

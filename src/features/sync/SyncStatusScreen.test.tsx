@@ -4,6 +4,7 @@ import { runWrite } from '@/sync/writer';
 import { replyWith } from '../../../dev/stand-ins/faults';
 import { renderApp } from '../../../tests/support/app';
 import { buildFarmer, buildVisit } from '../../../tests/support/builders';
+import { createTestClinic } from '../../../tests/support/clinic';
 import { storeRecords } from '../../../tests/support/localContext';
 import { openMoreRow } from '../../../tests/support/moreScreens';
 import { openTestPhone, type TestPhone } from '../../../tests/support/phone';
@@ -80,6 +81,23 @@ describe('a rejected payment', () => {
     await app.findByText(EMPTY_TITLE);
     expect(await fetchServerRecords(clinic.admin, 'payment')).toMatchObject([{ amount: 700_00 }]);
   });
+});
+
+test('Edit opens a rejected catalog item, and the correction syncs', async () => {
+  const { admin, variants } = await createTestClinic({ hasCatalog: true });
+  const phone = await openTestPhone(admin);
+  await updateRecord(phone, 'variant', variants[0].id, { label: '' });
+  await phone.sync();
+  const app = await openSyncStatus(phone);
+
+  await app.press('Edit');
+  await app.fillField('Name', 'Leafguard Gold');
+  await app.press('Save');
+
+  await app.findByText(EMPTY_TITLE);
+  expect(await fetchServerRecords(admin, 'variant')).toContainEqual(
+    expect.objectContaining({ id: variants[0].id, label: 'Leafguard Gold' }),
+  );
 });
 
 describe('a rejected farmer', () => {

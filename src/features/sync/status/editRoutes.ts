@@ -6,12 +6,23 @@ type EditRoute = {
 }[keyof RootRoutes];
 
 /** No edit of the record can resolve these refusals. */
-const UNEDITABLE_CODES = ['permission_denied', 'bill_paid', 'bill_cancelled', 'bill_has_payments'];
+const UNEDITABLE_CODES = [
+  'permission_denied',
+  'bill_paid',
+  'bill_cancelled',
+  'bill_has_payments',
+  'bill_farmer_locked',
+];
+/** Only a visit or a bill can resolve these, by moving to another farmer. */
+const MISSING_FARMER_CODES = ['farmer_deleted', 'farmer_not_shared'];
 
 /** Returns the screen that corrects a rejected item, or null when it has none. */
 export function getEditRoute(item: QueueItem): EditRoute | null {
   if (item.type !== 'record' || item.state !== 'rejected' || item.action === 'delete') return null;
-  if (UNEDITABLE_CODES.includes(item.lastError?.code ?? '')) return null;
+  const code = item.lastError?.code ?? '';
+  const canChangeFarmer = item.entity === 'visit' || item.entity === 'bill';
+  if (UNEDITABLE_CODES.includes(code)) return null;
+  if (MISSING_FARMER_CODES.includes(code) && !canChangeFarmer) return null;
 
   const id = item.entityId;
   switch (item.entity) {
@@ -35,7 +46,7 @@ export function getEditRoute(item: QueueItem): EditRoute | null {
     case 'product':
     case 'subProduct':
     case 'variant':
-      return { name: 'Catalog', params: undefined };
+      return { name: 'Catalog', params: { editedItem: { level: item.entity, id } } };
     case 'farmerShare':
     case 'member':
       return null;
