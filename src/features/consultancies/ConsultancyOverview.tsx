@@ -33,6 +33,10 @@ function AllowanceCard({ detail }: DetailProps): ReactElement {
   const format = useFormat();
   const { formatAllowance } = useConsultancyText();
   const { usedCount, plannedCount, includedCount } = detail.allowance;
+  const note = joinParts([
+    plannedCount > 0 && t('consultancies.detail.planned', { plannedCount }),
+    includedCount === null && t('consultancies.noLimit'),
+  ]);
   return (
     <Card variant="gradient" className="flex-row items-center gap-4">
       <ProgressRing
@@ -54,12 +58,11 @@ function AllowanceCard({ detail }: DetailProps): ReactElement {
         <Text variant="heading" color="inverse">
           {formatAllowance(detail.allowance)}
         </Text>
-        <Text variant="secondary" color="inverse">
-          {joinParts([
-            t('consultancies.detail.planned', { plannedCount }),
-            includedCount === null && t('consultancies.noLimit'),
-          ])}
-        </Text>
+        {note ? (
+          <Text variant="secondary" color="inverse">
+            {note}
+          </Text>
+        ) : null}
         <Text variant="secondary" color="inverse">
           {format.formatDateRange(detail.consultancy)}
         </Text>
@@ -71,11 +74,14 @@ function AllowanceCard({ detail }: DetailProps): ReactElement {
 function FeeCard({ detail }: DetailProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { consultancy, billedAmount, paidAmount, unbilledAmount } = detail;
+  const { consultancy, billedAmount, discountAmount, paidAmount, unbilledAmount } = detail;
   return (
     <Card>
       <ValueRow isTotal label={t('consultancies.fee')} value={formatMoney(consultancy.fee)} />
       <Divider />
+      {discountAmount > 0 && (
+        <ValueRow label={t('bills.discount')} value={formatMoney(discountAmount)} />
+      )}
       <ValueRow label={t('consultancies.detail.billed')} value={formatMoney(billedAmount)} />
       <ValueRow
         label={t('consultancies.detail.paid')}

@@ -97,6 +97,20 @@ describe('getConsultancyDetail', () => {
     });
   });
 
+  test('does not leave a discount on the fee to be billed again', async () => {
+    const lines = [buildBillLine({ rate: 3000_00 })];
+    const discount = { discountType: 'percent', discountValue: '10' } as const;
+    const context = await openContext({
+      bill: [buildBill({ farmerId, consultancyId, lines, ...discount })],
+    });
+
+    expect(await getConsultancyDetail(context, { consultancyId })).toMatchObject({
+      billedAmount: 2700_00,
+      discountAmount: 300_00,
+      unbilledAmount: 0,
+    });
+  });
+
   test('leaves nothing unbilled when the bills exceed the fee', async () => {
     const lines = [buildBillLine({ rate: 5000_00 })];
     const context = await openContext({ bill: [buildBill({ farmerId, consultancyId, lines })] });

@@ -100,7 +100,9 @@ export interface ConsultancyDetail extends ConsultancySummary {
   counts: { visits: number; bills: number };
   /** The sums over the linked bills that are not cancelled. */
   billedAmount: MinorUnits;
+  discountAmount: MinorUnits;
   paidAmount: MinorUnits;
+  /** The fee less those bills before their discounts, so that a discount is never billed again. */
   unbilledAmount: MinorUnits;
 }
 
@@ -114,10 +116,16 @@ export async function getConsultancyDetail(
   if (!summary || !farmer) return null;
 
   const linkedBills = await database
-    .select({ status: bills.status, total: bills.total, paidAmount: bills.paidAmount })
+    .select({
+      status: bills.status,
+      subtotal: bills.subtotal,
+      total: bills.total,
+      paidAmount: bills.paidAmount,
+    })
     .from(bills)
     .where(eq(bills.consultancyId, consultancyId));
   const countedBills = linkedBills.filter((bill) => bill.status !== 'cancelled');
+  const subtotal = sumAmounts(countedBills.map((bill) => bill.subtotal));
   const billedAmount = sumAmounts(countedBills.map((bill) => bill.total));
   return {
     ...summary,
@@ -127,7 +135,8 @@ export async function getConsultancyDetail(
       bills: linkedBills.length,
     },
     billedAmount,
+    discountAmount: subtotal - billedAmount,
     paidAmount: sumAmounts(countedBills.map((bill) => bill.paidAmount)),
-    unbilledAmount: Math.max(summary.consultancy.fee - billedAmount, 0),
+    unbilledAmount: Math.max(summary.consultancy.fee - subtotal, 0),
   };
 }

@@ -77,6 +77,14 @@ describe('unbilled fees', () => {
     ]);
   });
 
+  test('exclude a discount on the billed fee', async () => {
+    const monthEnd = await readMonthEnd({
+      consultancies: [{ id: 'discounted', fee: 1000_00 }],
+      bills: [{ consultancyId: 'discounted', discountType: 'percent', discountValue: '10' }],
+    });
+    expect(monthEnd.unbilledTotal).toBe(0);
+  });
+
   test('billing beyond one fee does not reduce another', async () => {
     const monthEnd = await readMonthEnd({
       consultancies: [{ id: 'exceeded', fee: 400_00 }, { fee: 3000_00 }],

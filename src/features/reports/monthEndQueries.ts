@@ -89,7 +89,8 @@ async function listDuesByAge(
 
 /** A fee is agreed once its consultancy is active or completed, whatever its period. */
 function selectUnbilledFees(reader: DatabaseReader, memberId: string | null) {
-  const unbilledAmount = sql<MinorUnits>`${consultancies.fee} - ${sumColumn(bills.total)}`;
+  // The subtotal includes a bill's discount, which must not be billed again.
+  const unbilledAmount = sql<MinorUnits>`${consultancies.fee} - ${sumColumn(bills.subtotal)}`;
   return reader
     .select({
       consultancyId: consultancies.id,
