@@ -13,6 +13,7 @@ import { BillHeadline, BillLinesCard, BillNotices } from './detail/BillSummary';
 import { PaymentListRow } from './detail/PaymentListRow';
 import { PaymentSheet } from './detail/PaymentSheet';
 import { getBillDetail, type BillDetail } from './detailQueries';
+import { ShareAlternatives } from './ShareAlternatives';
 import { loadBillDocument } from './sharing';
 import { usePdfSharing, useSendReminder } from './useSharing';
 
@@ -28,7 +29,7 @@ function LoadedBill({
   const context = useMemberContext();
   const engine = useSyncEngine();
   const sendReminder = useSendReminder();
-  const pdf = usePdfSharing(farmer, () => loadBillDocument(context, { billId: bill.id }));
+  const pdf = usePdfSharing(farmer.phone, () => loadBillDocument(context, { billId: bill.id }));
   const [isRecording, setIsRecording] = useState(false);
   const hasBalance = getBillBalance(bill) > 0;
   const editedPayment = paymentEntries
@@ -38,7 +39,7 @@ function LoadedBill({
   return (
     <StackScreen
       title={bill.number}
-      headerRight={<BillMenu bill={bill} farmer={farmer} sharingActions={pdf.alternativeActions} />}
+      headerRight={<BillMenu bill={bill} farmer={farmer} />}
       footer={
         hasBalance && (
           <Button
@@ -51,25 +52,28 @@ function LoadedBill({
     >
       <ScrollContent onRefresh={engine.syncNow}>
         <BillHeadline {...detail} />
-        <View className="flex-row gap-2.5">
-          <Button
-            variant="outlined"
-            size="medium"
-            className="flex-1"
-            icon="file-pdf-box"
-            label={t('bills.detail.sharePdf')}
-            onPress={pdf.sharePdf}
-          />
-          {hasBalance && (
+        <View>
+          <View className="flex-row gap-2.5">
             <Button
               variant="outlined"
               size="medium"
               className="flex-1"
-              icon="whatsapp"
-              label={t('bills.detail.sendReminder')}
-              onPress={() => sendReminder({ farmerId: farmer.id, billId: bill.id })}
+              icon="file-pdf-box"
+              label={t('bills.detail.sharePdf')}
+              onPress={pdf.sharePdf}
             />
-          )}
+            {hasBalance && (
+              <Button
+                variant="outlined"
+                size="medium"
+                className="flex-1"
+                icon="whatsapp"
+                label={t('bills.detail.sendReminder')}
+                onPress={() => sendReminder({ farmerId: farmer.id, billId: bill.id })}
+              />
+            )}
+          </View>
+          <ShareAlternatives phone={farmer.phone} onShareAnotherWay={pdf.shareAnotherWay} />
         </View>
         <BillNotices {...detail} />
         <BillLinesCard bill={bill} />

@@ -169,8 +169,18 @@ test('Share bill PDF opens the farmer’s WhatsApp chat with the current balance
 
 test('Share another way opens the share sheet', async () => {
   const app = await openBillDetail(await seedBill());
-  await pressMenuAction(app, 'Share another way');
+  await app.press('Share another way');
   await waitUntil(() => expect(app.device.sharing.events).toMatchObject([{ type: 'files' }]));
+});
+
+test('Open chat shows the farmer’s number beside the share button, and opens it', async () => {
+  const app = await openBillDetail(await seedBill());
+  await app.press(/^Open chat · 98765\s43210$/);
+  await waitUntil(() =>
+    expect(app.device.sharing.events).toEqual([
+      { type: 'url', url: 'whatsapp://send?phone=919876543210' },
+    ]),
+  );
 });
 
 test('a PDF that cannot be printed gets a message', async () => {

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast, type SheetAction } from '@/components';
+import { useToast } from '@/components';
 import type { PdfDocument } from '@/documents/context';
 import { sharePdf } from '@/documents/sharing';
-import { formatPhone } from '@/domain/phones';
-import type { Farmer } from '@/domain/records';
-import { useContactActions } from '@/hooks/useContactActions';
 import { useMemberContext, useSyncState } from '@/session/hooks';
 
 import { sendReminder, type ReminderArgs, type SharingError } from './sharing';
 
 interface PdfSharing {
   sharePdf: () => Promise<void>;
-  /** For a menu. Empty without a phone, when sharePdf already opens the share sheet. */
-  alternativeActions: SheetAction[];
+  /** Opens the share sheet even where WhatsApp could take the PDF. */
+  shareAnotherWay: () => Promise<void>;
 }
 
 /** Runs `share` unless the first sync is unfinished, when a balance may still lack payments. */
@@ -29,13 +26,12 @@ function useCompleteRecordsGuard(): (share: () => Promise<void>) => Promise<void
 
 /** Shares the document that `loadDocument` builds from the records at the time of the press. */
 export function usePdfSharing(
-  { name, phone }: Pick<Farmer, 'name' | 'phone'>,
+  phone: string,
   loadDocument: () => Promise<PdfDocument | SharingError>,
 ): PdfSharing {
   const { t } = useTranslation();
   const { services } = useMemberContext();
   const showToast = useToast();
-  const { openChat } = useContactActions(phone);
   const runGuarded = useCompleteRecordsGuard();
 
   async function shareDocument(forceShareSheet: boolean): Promise<void> {
@@ -49,22 +45,9 @@ export function usePdfSharing(
     }
   }
 
-  const alternativeActions: SheetAction[] = [
-    {
-      label: t('bills.sharing.anotherWay'),
-      icon: 'share-variant-outline',
-      onPress: () => runGuarded(() => shareDocument(true)),
-    },
-    {
-      label: t('bills.sharing.openChat'),
-      description: `${name}, ${formatPhone(phone)}`,
-      icon: 'whatsapp',
-      onPress: openChat,
-    },
-  ];
   return {
     sharePdf: () => runGuarded(() => shareDocument(false)),
-    alternativeActions: phone === '' ? [] : alternativeActions,
+    shareAnotherWay: () => runGuarded(() => shareDocument(true)),
   };
 }
 

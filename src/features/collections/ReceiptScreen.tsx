@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner, Button, QueryState, ScrollContent, StackScreen, Tag } from '@/components';
 import { createReceiptNumber } from '@/domain/billNumbers';
 import { getBillBalance } from '@/domain/bills';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { AmountHeadline } from '@/features/bills/AmountHeadline';
-import { MenuButton } from '@/features/bills/MenuButton';
+import { ShareAlternatives } from '@/features/bills/ShareAlternatives';
 import { usePdfSharing } from '@/features/bills/useSharing';
 import { useFormat } from '@/hooks/useFormat';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -29,22 +30,19 @@ function LoadedReceipt({
   const context = useMemberContext();
   const engine = useSyncEngine();
   const format = useFormat();
-  const pdf = usePdfSharing(farmer, () => loadReceiptDocument(context, params));
+  const pdf = usePdfSharing(farmer.phone, () => loadReceiptDocument(context, params));
   const title = t('collections.receipt.title', { number: createReceiptNumber(params.receiptId) });
   const payment = items[0]?.payment;
 
   return (
     <StackScreen
       title={title}
-      headerRight={payment && <MenuButton title={title} actions={pdf.alternativeActions} />}
       footer={
         payment && (
-          <Button
-            className="flex-1"
-            icon="whatsapp"
-            label={t('collections.receipt.share')}
-            onPress={pdf.sharePdf}
-          />
+          <View className="flex-1">
+            <Button icon="whatsapp" label={t('collections.receipt.share')} onPress={pdf.sharePdf} />
+            <ShareAlternatives phone={farmer.phone} onShareAnotherWay={pdf.shareAnotherWay} />
+          </View>
         )
       }
     >

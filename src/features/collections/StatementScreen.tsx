@@ -19,7 +19,7 @@ import {
 import { getFinancialYearRange, type DateRange } from '@/domain/dates';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import type { Statement } from '@/domain/statements';
-import { MenuButton } from '@/features/bills/MenuButton';
+import { ShareAlternatives } from '@/features/bills/ShareAlternatives';
 import { usePdfSharing } from '@/features/bills/useSharing';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -66,7 +66,7 @@ function LoadedStatement(props: LoadedStatementProps): ReactElement {
   const context = useMemberContext();
   const engine = useSyncEngine();
   const format = useFormat();
-  const pdf = usePdfSharing(farmer, () =>
+  const pdf = usePdfSharing(farmer.phone, () =>
     loadStatementDocument(context, { farmerId: farmer.id, range }),
   );
   const [isRangeOpen, setIsRangeOpen] = useState(false);
@@ -76,14 +76,11 @@ function LoadedStatement(props: LoadedStatementProps): ReactElement {
   return (
     <StackScreen
       title={title}
-      headerRight={<MenuButton title={title} actions={pdf.alternativeActions} />}
       footer={
-        <Button
-          className="flex-1"
-          icon="whatsapp"
-          label={t('collections.statement.share')}
-          onPress={pdf.sharePdf}
-        />
+        <View className="flex-1">
+          <Button icon="whatsapp" label={t('collections.statement.share')} onPress={pdf.sharePdf} />
+          <ShareAlternatives phone={farmer.phone} onShareAnotherWay={pdf.shareAnotherWay} />
+        </View>
       }
     >
       <PagedList

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast, type SheetAction } from '@/components';
+import { useConfirm, useToast } from '@/components';
 import { getBillCancelError, getBillEditError } from '@/domain/bills';
 import type { Bill, Farmer } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,11 +14,10 @@ import { MenuButton } from '../MenuButton';
 interface BillMenuProps {
   bill: Bill;
   farmer: Farmer;
-  sharingActions: SheetAction[];
 }
 
 /** An action that the bill's payments block stays listed, and explains itself when pressed. */
-export function BillMenu({ bill, farmer, sharingActions }: BillMenuProps): ReactElement {
+export function BillMenu({ bill, farmer }: BillMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const context = useMemberContext();
@@ -64,7 +63,6 @@ export function BillMenu({ bill, farmer, sharingActions }: BillMenuProps): React
       title={bill.number}
       actions={[
         !isCancelled && { label: t('bills.edit'), icon: 'pencil-outline', onPress: openForm },
-        ...sharingActions,
         {
           label: t('bills.detail.openFarmer'),
           icon: 'account-outline',
