@@ -1,5 +1,5 @@
 import { getLocalDate } from '@/domain/dates';
-import { createPurchaseList, isWaterBasis } from '@/domain/purchases';
+import { calculateTotalQuantity, createPurchaseList, isWaterBasis } from '@/domain/purchases';
 import type { CalendarDate, Visit } from '@/domain/records';
 import { getDayNumber } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
@@ -65,6 +65,8 @@ function renderPurchaseList({ visit, variantPaths }: ScheduleInput, locale: Loca
   const items = createPurchaseList(visit.lines, visit);
   if (items.length === 0) return null;
   const hasTotals = items.some((item) => item.total !== null);
+  // The schedule prints a line's own total even when its product has none.
+  const usesInputs = visit.lines.some((line) => calculateTotalQuantity([line], visit) !== null);
   const columns = [
     { title: t('visit.product'), widthPercent: 50 },
     { title: t('visit.pack'), widthPercent: 25 },
@@ -77,7 +79,7 @@ function renderPurchaseList({ visit, variantPaths }: ScheduleInput, locale: Loca
   });
   return html`<h2>${t('visit.purchaseList')}</h2>
     ${renderTable(columns, rows)}
-    <p class="caption">${renderDetail(hasTotals && formatPurchaseInputs(visit, locale))}</p>`;
+    <p class="caption">${renderDetail(usesInputs && formatPurchaseInputs(visit, locale))}</p>`;
 }
 
 export function createVisitDocument(input: VisitDocumentInput): PdfDocument {

@@ -53,6 +53,14 @@ test("totals never come from the farmer's own area", async () => {
   expect(text).toMatch(/Purchase list Product Pack Spinetoram 11.7 SC 100 ml Neem oil/);
 });
 
+test('a line’s total comes with its inputs although its product has no total', () => {
+  const lines = [
+    buildLine({ dose: '200', unit: 'ml', doseBasis: 'acre' }),
+    buildLine({ dose: '50', unit: 'ppm', doseBasis: null }),
+  ];
+  expect(createVisitDocument(buildVisitInput({ lines })).html).toContain('Area: 4.5 acres');
+});
+
 test('a revised visit prints the date of its revision', async () => {
   const revisedAt = new Date(2027, 2, 6, 17, 45).toISOString();
   expect(await printVisit({ revisedAt })).toContain('Revised 6 Mar 2027, 5:45 pm');

@@ -30,3 +30,13 @@ test('the suggestions are the farmer’s figures and their last done visit’s v
     waterVolumes: [{ method: 'spray', litresPerAcre: '400' }],
   });
 });
+
+test('a tree count of 0 is no suggestion, since the purchase form refuses it', async () => {
+  const context = await openLocalContext();
+  const farmer = buildFarmer({ treeCount: 0 });
+  await storeRecords(context, { farmer: [farmer] });
+
+  const suggestions = await getPurchaseSuggestions(context, { farmerId: farmer.id });
+
+  expect(suggestions?.treatedTreeCount).toBeNull();
+});

@@ -26,7 +26,7 @@ export async function getPurchaseSuggestions(
     .limit(1);
   return {
     treatedAreaAcres: farmer.areaAcres,
-    treatedTreeCount: farmer.treeCount,
+    treatedTreeCount: farmer.treeCount === 0 ? null : farmer.treeCount,
     waterVolumes: lastVisit?.waterVolumes ?? [],
   };
 }
