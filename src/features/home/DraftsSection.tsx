@@ -16,6 +16,7 @@ import { listUnfinishedForms, type UnfinishedForm } from './queries';
 const TITLED_ROUTES = [
   'VisitForm',
   'BillForm',
+  'ReceivePayment',
   'FarmerForm',
   'CycleForm',
   'ConsultancyForm',
@@ -62,7 +63,6 @@ function DraftRow({ form, hasDivider }: DraftRowProps): ReactElement {
       subtitle={joinParts([form.subject, `${date}, ${format.formatTime(form.updatedAt)}`])}
       accessibilityLabel={t('home.drafts.continue', { name })}
       hasDivider={hasDivider}
-      hasChevron
       action={
         <IconButton
           icon="trash-can-outline"

@@ -35,7 +35,7 @@ export function DueFarmerRow({
   }
 
   function planVisit(): void {
-    const date = scheduleEndDate && scheduleEndDate > today ? scheduleEndDate : addDays(today, 1);
+    const date = addDays(scheduleEndDate && scheduleEndDate > today ? scheduleEndDate : today, 1);
     navigation.navigate('VisitForm', { farmerId: farmer.id, date, status: 'planned' });
   }
 

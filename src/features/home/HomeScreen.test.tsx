@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { getLocalDate } from '@/domain/dates';
+
 import { openSignedInApp, renderApp, signIn } from '../../../tests/support/app';
 import {
   buildBill,
@@ -72,6 +76,22 @@ test('Plan opens a planned visit to the farmer who is due', async () => {
       { farmerId, status: 'planned' },
     ]),
   );
+});
+
+test('Plan proposes the day after the schedule ends, as Visit Detail does', async () => {
+  const instructions = [{ id: randomUUID(), scheduledDate: getDateFromToday(2), text: 'Irrigate' }];
+  const app = await openHome({
+    seasonCycle: [buildSeasonCycle({ farmerId })],
+    visit: [buildVisit({ farmerId, memberId: admin.id, instructions })],
+  });
+
+  await app.press('Plan a visit to Ramesh Patil');
+  await app.press('Save');
+
+  await waitUntil(async () => {
+    const visits = await fetchServerRecords(admin, 'visit');
+    expect(visits.map((visit) => getLocalDate(visit.scheduledAt))).toContain(getDateFromToday(3));
+  });
 });
 
 test('a form that was open when the app was killed continues from Home', async () => {

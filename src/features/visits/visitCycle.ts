@@ -3,6 +3,7 @@ import { and, asc, eq } from 'drizzle-orm';
 import { findRecord } from '@/database/rows';
 import { seasonCycles } from '@/database/tables/seasonCycles';
 import type { DatabaseReader, MemberContext } from '@/database/types';
+import { getLocalDate } from '@/domain/dates';
 import type { CalendarDate, SeasonCycle, Visit } from '@/domain/records';
 import { listActiveCycles } from '@/features/seasons/queries';
 
@@ -23,28 +24,35 @@ async function findCurrentCycle(
 
 /**
  * A stored visit keeps its cycle, so that its day numbers survive later seasons. Only a planned
- * visit, or one without a cycle, joins a cycle that has started by `visitDate`.
+ * visit, or one without a cycle, joins the current cycle, and not when it is a past visit from
+ * before that cycle's day 0.
  */
 export async function resolveCycleId(
   reader: DatabaseReader,
-  { farmerId, visitDate }: { farmerId: string; visitDate: CalendarDate },
+  {
+    farmerId,
+    visitDate,
+    today,
+  }: { farmerId: string; visitDate: CalendarDate; today: CalendarDate },
   storedVisit: Visit | null,
 ): Promise<string | null> {
   const currentCycle = await findCurrentCycle(reader, farmerId);
   if (storedVisit?.farmerId !== farmerId) return currentCycle?.id ?? null;
   const canChangeCycle = storedVisit.status === 'planned' || storedVisit.cycleId === null;
-  const hasStarted = currentCycle !== null && currentCycle.defoliationDate <= visitDate;
-  return canChangeCycle && hasStarted ? currentCycle.id : storedVisit.cycleId;
+  if (!canChangeCycle || currentCycle === null) return storedVisit.cycleId;
+  const precedesCycle = visitDate < today && visitDate < currentCycle.defoliationDate;
+  return precedesCycle ? storedVisit.cycleId : currentCycle.id;
 }
 
 /** Returns the cycle that saving the form would store. */
 export async function getVisitCycle(
-  { database }: MemberContext,
+  { database, services }: MemberContext,
   args: { visitId: string; farmerId: string | null; visitDate: CalendarDate },
 ): Promise<SeasonCycle | null> {
   const { visitId, farmerId, visitDate } = args;
   if (farmerId === null) return null;
   const storedVisit = await findRecord(database, 'visit', visitId);
-  const cycleId = await resolveCycleId(database, { farmerId, visitDate }, storedVisit);
+  const today = getLocalDate(services.clock.getNow());
+  const cycleId = await resolveCycleId(database, { farmerId, visitDate, today }, storedVisit);
   return cycleId === null ? null : findRecord(database, 'seasonCycle', cycleId);
 }
