@@ -30,6 +30,8 @@ export interface Device {
   nextImages: ImagePickerScript[];
   nextSpreadsheets: SpreadsheetScript[];
   shares: ShareRecord[];
+  /** SQL statements that match fail as on a full disk. */
+  failingStatements: RegExp | null;
   /** The queries and requests in progress. Scenes wait for 0 before each step. */
   pendingTaskCount: number;
   setOnline(isOnline: boolean): void;
@@ -55,6 +57,7 @@ export function createDevice(): Device {
     nextImages: [],
     nextSpreadsheets: [],
     shares: [],
+    failingStatements: null,
     pendingTaskCount: 0,
     trackTask(task) {
       this.pendingTaskCount += 1;

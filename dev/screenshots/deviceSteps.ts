@@ -39,6 +39,9 @@ export function createDeviceSteps(page: Page, apiUrl: string): DeviceSteps {
       await page.route(matchPath(pathPrefix), () => {});
     },
     restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
+    async failStatements(pattern) {
+      await page.evaluate((value) => (window.device.failingStatements = value), pattern);
+    },
     async restartApp() {
       await page.reload();
       await waitForApp(page);

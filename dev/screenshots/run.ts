@@ -4,6 +4,7 @@
  * Writes the screens and PDFs to artifacts/screenshots. PREVIEW_URL names a running preview.
  */
 import { mkdir, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -20,6 +21,7 @@ import type { Scene } from './types';
 import { VARIANTS, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
+const WORKERS_PER_VARIANT = Math.ceil(availableParallelism() / VARIANTS.length);
 
 const reportedWarnings = new Set<string>();
 
@@ -34,16 +36,16 @@ function reportResult(scene: Scene, variant: Variant, result: SceneResult): void
   if (result.errors.length > 0) process.exitCode = 1;
 }
 
-/** Each variant has a server of its own, whose data is restored before each scene. */
-async function runVariant(
-  scenes: Scene[],
+/** Each worker has a server of its own, whose data is restored before each scene. */
+async function runWorker(
+  queue: Scene[],
   variant: Variant,
   environment: Omit<RunEnvironment, 'server'>,
 ): Promise<void> {
   const server = await startApiServer();
   try {
     const snapshot = await prepareSnapshot(server, variant);
-    for (const scene of scenes) {
+    for (let scene = queue.shift(); scene; scene = queue.shift()) {
       await restoreSnapshot(server, snapshot);
       const result = await runScene(scene, variant, snapshot.sample, { ...environment, server });
       reportResult(scene, variant, result);
@@ -51,6 +53,18 @@ async function runVariant(
   } finally {
     await server.stop();
   }
+}
+
+async function runVariant(
+  scenes: Scene[],
+  variant: Variant,
+  environment: Omit<RunEnvironment, 'server'>,
+): Promise<void> {
+  const queue = [...scenes];
+  const workerCount = Math.min(WORKERS_PER_VARIANT, scenes.length);
+  await Promise.all(
+    Array.from({ length: workerCount }, () => runWorker(queue, variant, environment)),
+  );
 }
 
 async function captureScenes(

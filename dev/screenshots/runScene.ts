@@ -66,12 +66,18 @@ export async function runScene(
     result.fileNames.push(fileName);
   }
 
+  async function growViewport(): Promise<void> {
+    const height = (page.viewportSize() ?? viewport).height + (await scrollTallestView(page, 0));
+    await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_VIEWPORT_HEIGHT) });
+    await steps.waitUntilIdle();
+  }
+
   async function capture(suffix?: string, options: CaptureOptions = {}): Promise<void> {
     await steps.waitUntilIdle();
     if (options.isFullHeight) {
-      const height = viewport.height + (await scrollTallestView(page, 0));
-      await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_VIEWPORT_HEIGHT) });
-      await steps.waitUntilIdle();
+      await growViewport();
+      // A taller viewport has larger safe-area insets, which hide some content again.
+      await growViewport();
     }
     await writeScreenshot(suffix);
     const { errors, warnings } = await auditPage(page, language);

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { TFunction } from 'i18next';
 import type { Locator, Page } from 'playwright-core';
 
-import type { Sample } from './clinics';
+import type { AccountKey, Sample } from './clinics';
 import type { ControlOptions, Label, Role, Steps } from './types';
 
 export const STEP_TIMEOUT_MS = 20_000;
@@ -40,12 +40,17 @@ export function createSteps(page: Page, sample: Sample, t: TFunction): Steps {
     await (await findByRoles(PRESSABLE_ROLES, label, options)).click();
   }
 
+  async function submitSignIn(accountKey: AccountKey = 'admin'): Promise<void> {
+    const { email, password } = sample.accounts[accountKey];
+    await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
+    await page.getByLabel(t('auth.password'), { exact: true }).fill(password);
+    await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click();
+  }
+
   return {
-    async signIn(accountKey = 'admin') {
-      const { email, password } = sample.accounts[accountKey];
-      await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
-      await page.getByLabel(t('auth.password'), { exact: true }).fill(password);
-      await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click();
+    submitSignIn,
+    async signIn(accountKey) {
+      await submitSignIn(accountKey);
       await page.getByRole('tab').first().waitFor();
       await waitUntilIdle();
     },

@@ -21,6 +21,8 @@ export interface ControlOptions {
 export interface Steps {
   /** Signs in on the Sign In screen and waits for the first sync. The default is "admin". */
   signIn(account?: AccountKey): Promise<void>;
+  /** Like signIn, but does not wait for the tabs. */
+  submitSignIn(account?: AccountKey): Promise<void>;
   /** Prefers a control whose label equals `label` to one whose label contains it. */
   findControl(label: Label, options?: ControlOptions): Promise<Locator>;
   press(label: Label, options?: ControlOptions): Promise<void>;
@@ -48,6 +50,8 @@ export interface DeviceSteps {
   holdRequests(pathPrefix: string): Promise<void>;
   /** Ends stubRequests and holdRequests. */
   restoreRequests(): Promise<void>;
+  /** Makes the SQL statements that match `pattern` fail as on a full disk. Null ends the fault. */
+  failStatements(pattern: RegExp | null): Promise<void>;
   restartApp(): Promise<void>;
 }
 

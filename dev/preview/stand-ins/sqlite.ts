@@ -6,13 +6,18 @@ import type { SqliteService } from '@/services/types';
 import type { Device } from '../device';
 
 export function createSqlite(device: Device): SqliteService {
+  async function runSql<Result>(sql: string, operation: () => Promise<Result>): Promise<Result> {
+    if (device.failingStatements?.test(sql)) throw new Error('database or disk is full');
+    return device.trackTask(operation());
+  }
+
   return {
     async openDatabase(name) {
       const connection = await device.trackTask(openSqlConnection(name));
       localStorage.setItem(getStorageKey(name), 'true');
       return {
-        execute: (sql) => device.trackTask(connection.execute(sql)),
-        query: (sql, parameters) => device.trackTask(connection.query(sql, parameters)),
+        execute: (sql) => runSql(sql, () => connection.execute(sql)),
+        query: (sql, parameters) => runSql(sql, () => connection.query(sql, parameters)),
         close: connection.close,
       };
     },

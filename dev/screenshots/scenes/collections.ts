@@ -1,3 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
+import Big from 'big.js';
+
+import type { Bill, ChangePage } from '@/api/generated/types.gen';
+
+import type { MemberClient } from '../../sample-data/client';
+import { getRelativeDate } from '../../sample-data/dates';
 import { openFarmer } from '../farmerSteps';
 import type { Scene, SceneContext } from '../types';
 
@@ -5,6 +13,24 @@ const HOUR_MS = 60 * 60 * 1000;
 
 async function openCollectDues({ press, t }: SceneContext): Promise<void> {
   await press(t('home.dues.toCollect', { amount: '' }).trim(), { role: 'button' });
+}
+
+async function payOpenBills(client: MemberClient): Promise<void> {
+  const params = { limit: 2000 };
+  const { data } = await client.http.get<ChangePage>('/sync/changes', { params });
+  const payments = data.changes
+    .filter(({ entity }) => entity === 'bill')
+    .map(({ record }) => record as Bill)
+    .filter(({ status }) => status === 'unpaid' || status === 'partial')
+    .map(({ id, total, paidAmount }) => ({
+      billId: id,
+      amount: new Big(total).minus(paidAmount).toFixed(2),
+      paidOn: getRelativeDate(0),
+      method: 'cash',
+    }));
+  await client.pushUpserts(
+    payments.map((payload) => ({ entity: 'payment', entityId: randomUUID(), payload })),
+  );
 }
 
 export const scenes = [
@@ -21,6 +47,17 @@ export const scenes = [
       await openCollectDues(context);
       await press(t('collections.dues.byAge'));
       await capture('offline');
+    },
+  },
+  {
+    name: 'dues-empty',
+    async run(context) {
+      const { signIn, capture, connectAs, waitForText, t } = context;
+      await signIn();
+      await openCollectDues(context);
+      await payOpenBills(await connectAs('admin'));
+      await waitForText(t('collections.dues.emptyTitle'));
+      await capture();
     },
   },
   {

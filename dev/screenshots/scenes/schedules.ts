@@ -31,6 +31,8 @@ export const scenes = [
       await capture('copy');
       await press(t('schedules.entry.add'));
       await capture('full', { isFullHeight: true });
+      await steps.scrollBy(-2000);
+      await capture();
       await press(t('schedules.line.add'));
       await capture('picker');
       const { name, variantLabel } = sample.products.copper;
