@@ -63,18 +63,20 @@ export function createPdfDocument(input: DocumentInput, locale: Locale, page: Pa
         ${renderStyles(brandColor)}
       </head>
       <body>
-        <header class="row">
-          ${logo}
-          <div class="grow">
-            <h1>${clinic.name}</h1>
-            <small>${formatContactLine(clinic)}</small>
-          </div>
-          <div class="aside end">
-            <p class="title">${page.title}</p>
-            <small>${page.subtitle}</small>
-          </div>
-        </header>
-        ${page.body}
+        <main>
+          <header class="row">
+            ${logo}
+            <div class="grow">
+              <h1>${clinic.name}</h1>
+              <small>${formatContactLine(clinic)}</small>
+            </div>
+            <div class="aside end">
+              <p class="title">${page.title}</p>
+              <small>${page.subtitle}</small>
+            </div>
+          </header>
+          ${page.body}
+        </main>
         <footer class="row">
           <small>${page.footerStart}</small>
           <small class="end">${page.footerEnd}</small>
@@ -108,8 +110,11 @@ export function renderTotalRow(label: HtmlValue, amount: HtmlValue): Html {
   return html`<div class="row"><span>${label}</span><span class="amount">${amount}</span></div>`;
 }
 
+/** Drawn in SVG for the same reason as the monogram. */
 export function renderHighlightedTotal(label: string, amount: string): Html {
-  return html`<div class="row highlight brand title">
-    <span>${label}</span><span class="amount">${amount}</span>
-  </div>`;
+  return html`<svg class="highlight title" width="100%" height="52">
+    <rect width="100%" height="52" rx="14" />
+    <text x="16" y="33">${label}</text>
+    <text x="100%" dx="-16" y="33" text-anchor="end">${amount}</text>
+  </svg>`;
 }

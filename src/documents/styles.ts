@@ -1,14 +1,15 @@
-import { createTint, getLegibleColor } from '@/domain/colors';
+import { createTint, getLegibleColor, getTextColorOn } from '@/domain/colors';
 import { colors } from '@/theme/tokens';
 
 import { html, type Html } from './html';
 
-/** iOS prints no backgrounds, so all text is dark and every tinted box also has a border. */
+/** iOS prints no backgrounds, so text on one is dark and every tinted box also has a border. */
 export function renderStyles(brandColor: string): Html {
   return html`<style>
     :root {
       --brand: ${brandColor};
       --brand-text: ${getLegibleColor(brandColor)};
+      --brand-contrast: ${getTextColorOn(brandColor)};
       --brand-tint: ${createTint(brandColor)};
       --text: ${colors.foreground};
       --secondary: ${colors.secondary};
@@ -37,8 +38,13 @@ export function renderStyles(brandColor: string): Html {
         'Kohinoor Devanagari',
         sans-serif;
       overflow-wrap: anywhere;
+      padding: 0 1px;
       -webkit-print-color-adjust: exact;
       print-color-adjust: exact;
+    }
+    /* Holds the footer at the foot of a short page. A ratio holds at each platform's print scale. */
+    main {
+      aspect-ratio: 523 / 705;
     }
     h1 {
       color: var(--brand-text);
@@ -185,10 +191,14 @@ export function renderStyles(brandColor: string): Html {
       padding: 4px 0;
     }
     .totals .highlight {
-      border: 2px solid;
-      border-radius: 14px;
-      margin-top: 10px;
-      padding: 10px 16px;
+      display: block;
+      margin: 10px 0 4px;
+    }
+    .highlight rect {
+      fill: var(--brand);
+    }
+    .highlight text {
+      fill: var(--brand-contrast);
     }
     .amount {
       flex: none;

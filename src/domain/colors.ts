@@ -1,10 +1,11 @@
 /** Keeps text legible with any brand colour that a clinic chooses. */
-import { darken, getContrast, mix, toHex } from 'color2k';
+import { darken, getContrast, hsla, mix, parseToHsla, toHex } from 'color2k';
 
 /** WCAG 2 level AA for body text. */
 const MIN_CONTRAST_RATIO = 4.5;
 const DARKENING_STEP = 0.02;
-const TINT_WHITE_WEIGHT = 0.9;
+const TINT_LIGHTNESS = 0.93;
+const TINT_SATURATION_RATIO = 0.7;
 const GRADIENT_SHADE_WEIGHT = 0.35;
 
 export function isHexColor(text: string): boolean {
@@ -24,7 +25,8 @@ export function createGradient(color: string): [string, string] {
 }
 
 export function createTint(color: string): string {
-  return toHex(mix(color, 'white', TINT_WHITE_WEIGHT));
+  const [hue, saturation] = parseToHsla(color);
+  return toHex(hsla(hue, saturation * TINT_SATURATION_RATIO, TINT_LIGHTNESS, 1));
 }
 
 /** Darkens `color` until it is legible as text on its own tint, and therefore on white. */
