@@ -88,7 +88,7 @@ export function Button({
 /** Place it last in a screen, and give the screen's list `hasFloatingButton`. */
 export function FloatingButton({ icon = 'plus', ...action }: Action): ReactElement {
   return (
-    <View className="absolute bottom-4 right-gutter">
+    <View className="absolute bottom-[22px] right-gutter">
       <Button icon={icon} className="pr-5" {...action} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -9,6 +9,8 @@ import type { IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Chip } from './Chip';
 import { Touchable } from './Touchable';
+
+const SELECTED_CHIP_INSET = 130;
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -41,15 +43,33 @@ function renderChips<Value>(
 
 /** One scrolling row. It extends through its parent's gutter to the edges of the screen. */
 export function FilterChips<Value>(props: ChoicesProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const chipOffsets = useRef<number[]>([]);
+  const selectedIndex = props.options.findIndex((option) => option.value === props.value);
+
+  // A half-hidden chip comes into view when it is selected, and so does the chip after it.
+  useEffect(() => {
+    const offset = chipOffsets.current[selectedIndex] ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
+  }, [selectedIndex]);
+
   return (
     <View role="radiogroup" aria-label={props.accessibilityLabel} className="-mx-gutter">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-gutter"
       >
-        {renderChips(props)}
+        {renderChips(props).map((chip, index) => (
+          <View
+            key={chip.key}
+            onLayout={(event) => (chipOffsets.current[index] = event.nativeEvent.layout.x)}
+          >
+            {chip}
+          </View>
+        ))}
       </ScrollView>
     </View>
   );

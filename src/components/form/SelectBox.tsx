@@ -41,7 +41,9 @@ export function SelectBox({
   const { t } = useTranslation();
   const canClear = onClear !== undefined && text !== undefined && !isDisabled;
   return (
-    <View className={`flex-row items-center rounded-full bg-field ${getBorderClassName(hasError)}`}>
+    <View
+      className={`flex-row items-center rounded-[30px] bg-field ${getBorderClassName(hasError)}`}
+    >
       <Touchable
         accessibilityLabel={accessibilityLabel}
         aria-valuetext={text}

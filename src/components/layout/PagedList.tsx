@@ -8,7 +8,7 @@ import { QueryState, type Query, type QueryStateOptions } from '../states/QueryS
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 const BOTTOM_PADDING = 24;
-const FLOATING_BUTTON_CLEARANCE = 88;
+const FLOATING_BUTTON_CLEARANCE = 92;
 
 export interface PagedQuery<Item> extends Query<readonly Item[]> {
   /** Requests the next page, if one exists. */

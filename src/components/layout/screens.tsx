@@ -50,13 +50,18 @@ export function TabScreen({
   );
 }
 
-export function StackHeader({ title, headerRight }: HeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  headerRight,
+  background,
+}: HeaderProps & Pick<ScreenProps, 'background'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-3.5 py-2">
       <IconButton
         icon="chevron-left"
+        variant={background === 'canvas' ? 'surface' : 'muted'}
         accessibilityLabel={t('common.back')}
         onPress={() => navigation.goBack()}
       />
@@ -84,7 +89,7 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   return (
     <Screen background={background}>
-      <StackHeader title={title} headerRight={headerRight} />
+      <StackHeader title={title} headerRight={headerRight} background={background} />
       <View className="flex-1" style={{ marginBottom: footer ? 0 : insets.bottom }}>
         {children}
       </View>

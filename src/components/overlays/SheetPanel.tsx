@@ -71,8 +71,8 @@ export function SheetPanel({
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View className="mt-2.5 h-1 w-12 self-center rounded-full bg-outline" />
-              <View className="flex-row items-center gap-2 py-1.5 pl-gutter pr-3.5">
-                <View className="flex-1">
+              <View className="flex-row items-center gap-2 pb-2 pl-gutter pr-3.5 pt-1">
+                <View className="flex-1 py-1.5">
                   <Text role="heading" variant="section" numberOfLines={2}>
                     {title}
                   </Text>

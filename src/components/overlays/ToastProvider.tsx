@@ -14,8 +14,8 @@ const TONES = {
   danger: { icon: 'alert-circle', className: 'bg-danger', durationMs: 6000 },
 } as const;
 
-/** Clears a footer or the tab bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears a footer or the tab bar, and is level with a floating button above the tab bar. */
+const BOTTOM_OFFSET = 83;
 
 interface Toast {
   message: string;
@@ -28,7 +28,7 @@ function ToastView({ message, tone }: Toast): ReactElement {
     <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Animated.View entering={FadeInDown.duration(180)}>
         <View
-          className={`mx-gutter flex-row items-center gap-2.5 rounded-card px-4 py-3 ${TONES[tone].className}`}
+          className={`mx-gutter min-h-14 flex-row items-center gap-2.5 rounded-card px-4 py-3 ${TONES[tone].className}`}
         >
           <Icon name={TONES[tone].icon} color="inverse" />
           <Text color="inverse" weight="medium" className="flex-1">

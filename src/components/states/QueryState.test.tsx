@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Text } from '../display/Text';
@@ -8,6 +9,7 @@ function renderState(query: Query<string[]>, searchText = '') {
     <QueryState query={query} searchText={searchText} empty={<Text>No farmers yet</Text>}>
       {(names) => <Text>{names.join()}</Text>}
     </QueryState>,
+    { wrapper: NavigationContainer },
   );
 }
 

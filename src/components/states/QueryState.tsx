@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
@@ -24,6 +25,19 @@ interface QueryStateProps<Data> extends QueryStateOptions {
   children: (data: Data) => ReactNode;
 }
 
+function RemovedState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="removed"
+      title={t('common.removed.title')}
+      message={t('common.removed.message')}
+      action={{ label: t('common.removed.action'), onPress: () => navigation.goBack() }}
+    />
+  );
+}
+
 /** Renders a query's loading, error, removed, no-results and empty states, or else its data. */
 export function QueryState<Data>({
   query: { data, isError, refetch },
@@ -44,15 +58,7 @@ export function QueryState<Data>({
     );
   }
   if (data === undefined) return <Skeleton shape={skeleton} />;
-  if (data === null) {
-    return (
-      <EmptyState
-        illustration="removed"
-        title={t('common.removed.title')}
-        message={t('common.removed.message')}
-      />
-    );
-  }
+  if (data === null) return <RemovedState />;
   const isEmpty = Array.isArray(data) && data.length === 0;
   if (isEmpty && searchText.trim() !== '') {
     return (

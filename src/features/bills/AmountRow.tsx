@@ -11,15 +11,17 @@ interface AmountRowProps {
   note?: string;
 }
 
-/** Amounts are never truncated: the title wraps instead. */
+/** Amounts are never truncated: the title wraps, and a wide amount takes its own line. */
 export function AmountRow({ title, amount, detail, note }: AmountRowProps): ReactElement {
   return (
     <View className="py-1">
-      <View className="flex-row gap-3">
-        <Text variant="strong" className="flex-1">
+      <View className="flex-row flex-wrap gap-x-3">
+        <Text variant="strong" className="grow basis-[55%]">
           {title}
         </Text>
-        <Text variant="strong">{amount}</Text>
+        <Text variant="strong" className="ml-auto">
+          {amount}
+        </Text>
       </View>
       <View className="flex-row gap-3">
         <Text variant="secondary" className="flex-1">

@@ -67,11 +67,11 @@ export function BillCard({ bill, farmer }: BillCardProps): ReactElement {
           )}
         </View>
       </View>
-      <View className="flex-row items-center gap-3">
-        <Text variant="strong" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="strong" numberOfLines={2} className="grow basis-[45%]">
           {title}
         </Text>
-        <Text variant="secondary" className="max-w-[62%] text-right">
+        <Text variant="secondary" className="ml-auto">
           {t('bills.balance')} <Text variant="section">{balance}</Text>
         </Text>
       </View>

@@ -23,7 +23,7 @@ export function ShareAlternatives({
   const { openChat } = useContactActions(phone);
   if (phone === '') return null;
   return (
-    <View className="flex-row justify-evenly gap-2.5">
+    <View className="-my-2 flex-row justify-evenly gap-2.5">
       <Button
         variant="link"
         className="shrink"

@@ -41,10 +41,10 @@ export function DayCell({ date, isSelected, hasVisits, onPress }: DayCellProps):
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
-      className="h-touch w-full items-center gap-0.5 pt-0.5"
+      className="h-touch w-full items-center justify-center"
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full ${isToday && !isSelected ? 'border border-primary' : ''}`}
+        className={`h-11 w-11 items-center justify-center rounded-full ${isToday && !isSelected ? 'border border-primary' : ''}`}
       >
         {isSelected && <GradientFill />}
         <Text
@@ -54,8 +54,12 @@ export function DayCell({ date, isSelected, hasVisits, onPress }: DayCellProps):
         >
           {parseCalendarDate(date).getDate()}
         </Text>
+        {hasVisits && (
+          <View
+            className={`absolute bottom-1.5 h-[5px] w-[5px] rounded-full ${isSelected ? 'bg-inverse' : 'bg-primary-light'}`}
+          />
+        )}
       </View>
-      {hasVisits && <View className="h-1.5 w-1.5 rounded-full bg-primary-light" />}
     </Touchable>
   );
 }

@@ -15,11 +15,8 @@ export function VisitCard({ summary }: { summary: VisitSummary }): ReactElement 
   const format = useFormat();
   const { visit, farmer } = summary;
   const { farmerName, time, dayNumber, note, accessibilityLabel } = useVisitText(summary);
-  const subtitle = joinParts([
-    farmer.village,
-    dayNumber !== null && format.formatDayNumber(dayNumber),
-    note,
-  ]);
+  const dayText = dayNumber !== null && format.formatDayNumber(dayNumber);
+  const subtitles = [joinParts([farmer.village, dayText]), note].filter(Boolean);
 
   return (
     <Card
@@ -45,11 +42,11 @@ export function VisitCard({ summary }: { summary: VisitSummary }): ReactElement 
         <Text variant="strong" numberOfLines={2}>
           {farmerName}
         </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={2}>
+        {subtitles.map((subtitle) => (
+          <Text key={subtitle} variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
-        ) : null}
+        ))}
       </View>
       <View className="max-w-[35%] items-end gap-1">
         <VisitStatusTag status={visit.status} />

@@ -70,7 +70,7 @@ export function DueCard({ due, canRemind }: DueCardProps): ReactElement {
       {/* The key gives a recycled row its own buttons, which hold the state of a press. */}
       <View key={farmerId} className="flex-row gap-2.5">
         <Button
-          variant="muted"
+          variant="outlined"
           size="medium"
           className="flex-1"
           icon="cash"

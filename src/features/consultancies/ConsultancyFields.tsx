@@ -105,7 +105,13 @@ export function ConsultancyFields({ form, isNew }: ConsultancyFieldsProps): Reac
           }))}
         />
       )}
-      <TextField control={control} name="notes" kind="multiline" label={t('common.notes')} />
+      <TextField
+        control={control}
+        name="notes"
+        kind="multiline"
+        label={t('common.notes')}
+        placeholder={t('common.optional')}
+      />
     </>
   );
 }

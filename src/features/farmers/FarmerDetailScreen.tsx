@@ -15,6 +15,9 @@ import { FarmerOverview } from './FarmerOverview';
 import { RecordList } from './RecordList';
 import { useFarmerActions } from './useFarmerActions';
 
+/** Past this scroll offset the profile is out of view, so the header names the farmer. */
+const PROFILE_HIDDEN_OFFSET = 64;
+
 function FooterButtons({ farmer }: { farmer: Farmer }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,7 +49,12 @@ function FooterButtons({ farmer }: { farmer: Farmer }): ReactElement {
   );
 }
 
-function FarmerRecords({ detail }: { detail: FarmerDetail }): ReactElement {
+interface FarmerRecordsProps {
+  detail: FarmerDetail;
+  onScroll: (offset: number) => void;
+}
+
+function FarmerRecords({ detail, onScroll }: FarmerRecordsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [kind, setKind] = useState<RecordKind>('visits');
@@ -89,6 +97,7 @@ function FarmerRecords({ detail }: { detail: FarmerDetail }): ReactElement {
       counts={detail.counts}
       kind={kind}
       onKindChange={setKind}
+      onScroll={onScroll}
       actions={actionsByKind[kind].filter((action) => action !== false)}
     >
       <FarmerOverview
@@ -104,13 +113,21 @@ export function FarmerDetailScreen({ route }: RootScreenProps<'FarmerDetail'>): 
   const { t } = useTranslation();
   const query = useLocalQuery(getFarmerDetail, route.params);
   const farmer = query.data?.farmer;
+  const [isProfileHidden, setIsProfileHidden] = useState(false);
   return (
     <StackScreen
-      title={t('common.farmer')}
+      title={farmer && isProfileHidden ? farmer.name : t('common.farmer')}
       headerRight={farmer && <FarmerMenu farmer={farmer} />}
       footer={farmer && <FooterButtons farmer={farmer} />}
     >
-      <QueryState query={query}>{(detail) => <FarmerRecords detail={detail} />}</QueryState>
+      <QueryState query={query}>
+        {(detail) => (
+          <FarmerRecords
+            detail={detail}
+            onScroll={(offset) => setIsProfileHidden(offset > PROFILE_HIDDEN_OFFSET)}
+          />
+        )}
+      </QueryState>
     </StackScreen>
   );
 }

@@ -42,6 +42,7 @@ export function PersonFields({
         kind="name"
         icon="map-marker-outline"
         label={t('farmers.form.village')}
+        placeholder={t('common.optional')}
       />
       <ChoiceField
         control={control}
@@ -87,6 +88,7 @@ export function OrchardFields({
           kind="decimal"
           className="flex-1"
           label={t('farmers.form.area')}
+          placeholder={t('common.optional')}
         />
         <TextField
           control={control}
@@ -94,10 +96,17 @@ export function OrchardFields({
           kind="integer"
           className="flex-1"
           label={t('farmers.form.treeCount')}
+          placeholder={t('common.optional')}
         />
       </View>
       {!isAddedPlot && plotNameField}
-      <TextField control={control} name="notes" kind="multiline" label={t('common.notes')} />
+      <TextField
+        control={control}
+        name="notes"
+        kind="multiline"
+        label={t('common.notes')}
+        placeholder={t('common.optional')}
+      />
     </>
   );
 }

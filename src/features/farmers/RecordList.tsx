@@ -43,6 +43,7 @@ interface RecordListProps {
   onKindChange: (kind: RecordKind) => void;
   /** Buttons between the chips and the records. */
   actions?: Action[];
+  onScroll?: (offset: number) => void;
   /** Scrolls with the records, above the chips. */
   children: ReactNode;
 }
@@ -54,6 +55,7 @@ export function RecordList({
   kind,
   onKindChange,
   actions = [],
+  onScroll,
   children,
 }: RecordListProps): ReactElement {
   const { t } = useTranslation();
@@ -90,6 +92,7 @@ export function RecordList({
         renderItem={renderRecord}
         isSpaced={kind !== 'visits'}
         onRefresh={engine.syncNow}
+        onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
         header={
           <View>
             <View

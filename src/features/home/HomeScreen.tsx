@@ -35,7 +35,7 @@ function Greeting(): ReactElement {
   const member = useCurrentMember();
   const clinic = useClinic();
   return (
-    <View className="flex-row items-center gap-3 px-gutter py-2">
+    <View className="flex-row items-center gap-3 px-gutter pb-3 pt-2">
       <Avatar name={member.name} size="large" variant="gradient" />
       <View className="flex-1">
         <Text role="heading" variant="section" numberOfLines={2}>

@@ -47,23 +47,25 @@ export function TemplatesScreen({ navigation }: RootScreenProps<'Templates'>): R
   );
   return (
     <StackScreen title={t('schedules.templates.title')}>
-      <View className="gap-2 px-gutter pb-2">
-        <SearchField
-          placeholder={t('schedules.templates.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-        <FilterChips<TemplateFilter>
-          accessibilityLabel={t('common.filter')}
-          options={[
-            { value: 'all', label: t('common.all') },
-            { value: 'clinic', label: t('schedules.templates.owner.clinic') },
-            { value: 'own', label: t('schedules.templates.owner.own') },
-          ]}
-          value={filter}
-          onChange={setFilter}
-        />
-      </View>
+      {(hasFloatingButton || filter !== 'all') && (
+        <View className="gap-2 px-gutter pb-2">
+          <SearchField
+            placeholder={t('schedules.templates.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <FilterChips<TemplateFilter>
+            accessibilityLabel={t('common.filter')}
+            options={[
+              { value: 'all', label: t('common.all') },
+              { value: 'clinic', label: t('schedules.templates.owner.clinic') },
+              { value: 'own', label: t('schedules.templates.owner.own') },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        </View>
+      )}
       <PagedList
         isSpaced
         hasFloatingButton

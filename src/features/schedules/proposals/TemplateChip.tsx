@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Chip, EmptyState, PickerSheet } from '@/components';
+import { BottomSheet, Chip, EmptyState, PickerSheet, type Action } from '@/components';
 import { addDays } from '@/domain/dates';
 import { proposeTemplateSchedule } from '@/domain/scheduleShifts';
 import { getDayNumber, isSameCrop } from '@/domain/seasons';
@@ -130,9 +131,18 @@ export function TemplateChip({ visit }: { visit: EditedVisit }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [template, setTemplate] = useState<TemplateRow | null>(null);
-  const { cycle } = visit;
-  const reason = visit.farmerId === null ? 'noFarmer' : 'noCycle';
+  const navigation = useNavigation();
+  const { cycle, farmerId } = visit;
+  const reason = farmerId === null ? 'noFarmer' : 'noCycle';
   const closeSheet = (): void => setIsOpen(false);
+  const createSeasonAction = (id: string): Action => ({
+    label: t('seasons.add'),
+    icon: 'plus',
+    onPress: () => {
+      closeSheet();
+      navigation.navigate('CycleForm', { farmerId: id });
+    },
+  });
   return (
     <>
       <Chip
@@ -150,6 +160,7 @@ export function TemplateChip({ visit }: { visit: EditedVisit }): ReactElement {
           illustration="calendar"
           title={t(`schedules.useTemplate.${reason}.title`)}
           message={t(`schedules.useTemplate.${reason}.message`)}
+          action={farmerId === null ? undefined : createSeasonAction(farmerId)}
         />
       </BottomSheet>
       {isOpen && cycle && (
