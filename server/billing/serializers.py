@@ -12,7 +12,13 @@ from common.fields import (
     NameField,
     QuantityField,
 )
-from common.records import LineListSerializer, LineSerializer, RecordSerializer, ValidatedData
+from common.records import (
+    JsonObject,
+    LineListSerializer,
+    LineSerializer,
+    RecordSerializer,
+    ValidatedData,
+)
 from farmers.serializers import FarmerRecordSerializer
 
 
@@ -48,8 +54,12 @@ class BillSerializer(FarmerRecordSerializer):
             raise serializers.ValidationError(
                 {"dueDate": "dueDate is before issueDate."}, code=ErrorCode.INVALID_DATE_RANGE
             )
+        return attrs
+
+    def to_internal_value(self, data: JsonObject) -> ValidatedData:
+        attrs = super().to_internal_value(data)
         # The server derives every status but this one, which is the user's decision.
-        return {**attrs, "is_cancelled": self.initial_data.get("status") == BillStatus.CANCELLED}
+        return {**attrs, "is_cancelled": data.get("status") == BillStatus.CANCELLED}
 
 
 class PaymentSerializer(RecordSerializer):

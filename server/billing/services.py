@@ -16,8 +16,9 @@ def save_bill(lock: ClinicLock, bill: Bill, lines: Sequence[BillLine]) -> None:
     """Compute the bill's figures, number it if it has no number, and replace its lines."""
     _compute_figures(bill, lines)
     bill.number = bill.number or allocate_bill_number(lock)
+    if not bill._state.adding:
+        bill.lines.all().delete()
     lock.save_record(bill)
-    bill.lines.all().delete()
     BillLine.objects.bulk_create(lines)
 
 

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -13,6 +14,12 @@ def validate_data(
     serializer_class: type[serializers.Serializer[Any]], data: object
 ) -> dict[str, Any]:
     """Return the validated form of `data`, or raise ValidationError."""
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_serializer(serializer_class).run_validation(data))
+
+
+@cache
+def get_serializer(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Return a shared instance, which holds no data. Building its fields costs more than a use."""
+    return serializer_class()

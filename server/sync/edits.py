@@ -2,11 +2,13 @@
 
 from copy import copy
 
+from rest_framework.exceptions import ValidationError
+
 from common.error_codes import ErrorCode
 from common.errors import ApiError
 from common.models import SyncedModel
 from common.records import JsonObject, ValidatedData
-from common.serializers import validate_data
+from common.serializers import get_serializer, validate_data
 from sync.handlers.base import Edit, EntityHandler, RowT
 from sync.ops import Op
 from sync.payloads import merge_payload
@@ -25,26 +27,31 @@ def build_update(
     handler: EntityHandler[RowT], op: Op, stored: RowT, record: JsonObject
 ) -> Edit[RowT] | None:
     """Return the edit of `stored`, whose record is `record`, or None if it changes nothing."""
-    serializer = handler.serializer_class(data=merge_payload(record, op.payload))
-    serializer.is_valid(raise_exception=True)
-    data: ValidatedData = serializer.validated_data
+    data = validate_data(handler.serializer_class, merge_payload(record, op.payload))
+    fields = get_serializer(handler.serializer_class).fields
 
     for name in handler.forward_only_fields:
-        column = str(serializer.fields[name].source)
+        column = str(fields[name].source)
         data[column] = max(filter(None, [data[column], getattr(stored, column)]), default=None)
     for name in handler.immutable_fields:
-        column = str(serializer.fields[name].source)
+        column = str(fields[name].source)
         if data[column] != getattr(stored, column):
             raise ApiError(ErrorCode.IMMUTABLE_FIELD, f"{name} cannot change.", field=name)
 
-    stored_serializer = handler.serializer_class(data=record)
-    if stored_serializer.is_valid() and stored_serializer.validated_data == data:
+    if _is_unchanged(handler, record, data):
         return None
     if not handler.is_editable:
         raise ApiError(ErrorCode.IMMUTABLE_FIELD, f"A stored {handler.entity} cannot be edited.")
     row = copy(stored)
     _assign_columns(row, data)
     return Edit(row, stored, data)
+
+
+def _is_unchanged(handler: EntityHandler[RowT], record: JsonObject, data: ValidatedData) -> bool:
+    try:
+        return validate_data(handler.serializer_class, record) == data
+    except ValidationError:
+        return False
 
 
 def _assign_columns(row: SyncedModel, data: ValidatedData) -> None:

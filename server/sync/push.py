@@ -1,5 +1,7 @@
 """POST /sync/ops: applies each op of a batch once, atomically and independently of the others."""
 
+from collections import defaultdict
+from collections.abc import Iterator
 from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID
@@ -36,33 +38,52 @@ class OpResult(TypedDict):
 
 
 def push_ops(member: Member, raw_ops: list[object], sent_at: datetime | None) -> list[OpResult]:
+    """Each result holds its record as the whole batch leaves it, as does the result of a replay."""
     clock = ClockCorrection(received_at=timezone.now(), sent_at=sent_at)
     with lock_clinic(member.clinic_id) as lock:
-        return [_process_raw_op(lock, member, clock, raw_op) for raw_op in raw_ops]
+        outcomes = list(_process_raw_ops(lock, member, clock, raw_ops))
+        records = _read_visible_records(member, outcomes)
+    return [
+        {
+            "id": _get_result_id(raw_op),
+            "status": outcome.status,
+            "record": None if outcome.error else records.get((outcome.entity, outcome.entity_id)),
+            "error": outcome.error,
+        }
+        for raw_op, outcome in zip(raw_ops, outcomes, strict=True)
+    ]
 
 
-def _process_raw_op(
+def _process_raw_ops(
+    lock: ClinicLock, member: Member, clock: ClockCorrection, raw_ops: list[object]
+) -> Iterator[ProcessedOp]:
+    """Yield the outcome of each op. One that a replay must not receive is left unsaved."""
+    ops = [_parse_op(lock, member, clock, raw_op) for raw_op in raw_ops]
+    op_ids = [op.id for op in ops if isinstance(op, Op)]
+    saved_outcomes = {
+        outcome.op_id: outcome
+        for outcome in ProcessedOp.objects.filter(clinic=lock.clinic, op_id__in=op_ids)
+    }
+    for op in ops:
+        if not isinstance(op, Op):
+            yield ProcessedOp(status=OpStatus.REJECTED, error=op)
+            continue
+        outcome = saved_outcomes.get(op.id) or _process_op(HANDLERS[op.entity], op)
+        if outcome.pk is not None:
+            saved_outcomes[op.id] = outcome
+        yield outcome
+
+
+def _parse_op(
     lock: ClinicLock, member: Member, clock: ClockCorrection, raw_op: object
-) -> OpResult:
-    result_id = _get_result_id(raw_op)
-    try:
-        op = _parse_op(lock, member, clock, raw_op)
-    except (ApiError, ValidationError) as error:
-        body = _describe_error(error)
-        return {"id": result_id, "status": OpStatus.REJECTED, "record": None, "error": body}
-
-    processed = ProcessedOp.objects.filter(clinic=lock.clinic, op_id=op.id).first()
-    if processed is None:
-        processed = _process_op(HANDLERS[op.entity], op)
-    record = _read_visible_record(member, processed)
-    return {"id": result_id, "status": processed.status, "record": record, "error": processed.error}
-
-
-def _parse_op(lock: ClinicLock, member: Member, clock: ClockCorrection, raw_op: object) -> Op:
+) -> Op | ErrorBody:
     if not isinstance(raw_op, dict) or exceeds_depth(raw_op, MAX_OP_DEPTH):
         message = f"An op must be an object of at most {MAX_OP_DEPTH} levels."
-        raise ApiError(ErrorCode.INVALID_FIELD, message)
-    data = validate_data(OpSerializer, raw_op)
+        return ApiError(ErrorCode.INVALID_FIELD, message).to_body()
+    try:
+        data = validate_data(OpSerializer, raw_op)
+    except ValidationError as error:
+        return _describe_error(error)
     return Op(
         lock=lock,
         member=member,
@@ -114,12 +135,23 @@ def _get_resulting_op_id(handler: EntityHandler[Any], op: Op) -> UUID | None:
     return op.id if is_last_op else resolve_base_op_id(op)
 
 
-def _read_visible_record(member: Member, processed: ProcessedOp) -> JsonObject | None:
-    if processed.status == OpStatus.REJECTED:
-        return None
-    handler = HANDLERS[processed.entity]
-    records = handler.read_records(handler.select_visible(member).filter(id=processed.entity_id))
-    return records[0] if records else None
+def _read_visible_records(
+    member: Member, outcomes: list[ProcessedOp]
+) -> dict[tuple[str, UUID], JsonObject]:
+    """Return the records by entity and id, with one query per entity."""
+    ids_by_entity = defaultdict(list)
+    for outcome in outcomes:
+        if outcome.status != OpStatus.REJECTED:
+            ids_by_entity[outcome.entity].append(outcome.entity_id)
+
+    records = {}
+    for entity, record_ids in ids_by_entity.items():
+        handler = HANDLERS[entity]
+        for record in handler.read_records(
+            handler.select_visible(member).filter(id__in=record_ids)
+        ):
+            records[entity, UUID(record["id"])] = record
+    return records
 
 
 def _get_result_id(raw_op: object) -> str:

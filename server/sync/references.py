@@ -45,7 +45,13 @@ def check_same_farmer(
     op: Op, record: FarmerRecord, model: type[FarmerRecord], linked_id: UUID | None, field: str
 ) -> None:
     """Check that the optional link `field` names a record of the same farmer as `record`."""
-    if linked_id and get_parent(op, model, linked_id, field).farmer_id != record.farmer_id:
+    if linked_id is None:
+        return
+    linked_rows = model._default_manager.filter(clinic=op.lock.clinic, id=linked_id)
+    farmer_ids = list(linked_rows.values_list("farmer_id", flat=True))
+    if not farmer_ids:
+        raise create_parent_missing_error(field)
+    if farmer_ids != [record.farmer_id]:
         message = f"{field} belongs to another farmer."
         raise ApiError(ErrorCode.FARMER_MISMATCH, message, field=field)
 

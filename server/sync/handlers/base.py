@@ -13,6 +13,7 @@ from rest_framework.serializers import Serializer
 from accounts.models import Member
 from common.error_codes import ErrorCode
 from common.errors import ApiError
+from common.expressions import precompile_expression
 from common.models import SyncedModel
 from common.records import JsonObject, ValidatedData, build_record_expression
 from farmers.models import FarmerRecord
@@ -61,7 +62,8 @@ class EntityHandler(Generic[RowT]):
 
     @cached_property
     def record_expression(self) -> Combinable:
-        return build_record_expression(self.serializer_class, self.computed_fields)
+        expression = build_record_expression(self.serializer_class, self.computed_fields)
+        return precompile_expression(self.model, expression)
 
     def select_visible(self, member: Member) -> QuerySet[RowT]:
         return self.model._default_manager.filter(clinic_id=member.clinic_id)

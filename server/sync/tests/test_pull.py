@@ -35,6 +35,15 @@ def test_pages_deliver_each_record_once_in_write_order(phone):
     assert [change["entityId"] for change in phone.pull(limit=2)] == farmer_ids + visit_ids
 
 
+def test_pages_of_a_single_entity_hold_the_limit(phone):
+    phone.pull()
+    phone.push_all([build_op("farmer", build_farmer()) for _ in range(3)])
+
+    pages = [phone.pull_page(limit=2) for _ in range(2)]
+
+    assert [(len(page["changes"]), page["remainingCount"]) for page in pages] == [(2, 1), (1, 0)]
+
+
 def test_record_edited_between_pages_arrives_in_its_new_state(phone, farmer):
     create_farmers(phone, 3)
     phone.pull_page(limit=3)

@@ -53,6 +53,32 @@ def test_op_repeated_within_a_batch_is_applied_once(phone):
     assert Farmer.objects.count() == 1
 
 
+def test_each_result_holds_the_record_as_the_batch_leaves_it(phone):
+    create = build_op("farmer", build_farmer())
+    edit = build_op("farmer", {"village": "Jath"}, create["entityId"], baseOpId=create["id"])
+
+    results = phone.push_all([create, edit])
+
+    assert [result["record"]["village"] for result in results] == ["Jath", "Jath"]
+
+
+def test_rejected_op_has_no_record_beside_an_accepted_op_of_that_record(phone, farmer):
+    ops = [build_edit_op("farmer", farmer, {"name": name}) for name in ("", "Ramesh Patil")]
+
+    results = phone.push_all(ops)
+
+    assert [result["record"] is None for result in results] == [True, False]
+
+
+def test_op_without_its_parent_is_applied_when_repeated_in_the_batch(phone):
+    farmer_op = build_op("farmer", build_farmer())
+    visit_op = build_op("visit", build_visit(farmer_op["entityId"]))
+
+    results = phone.push_all([visit_op, farmer_op, visit_op])
+
+    assert [get_error_code(each) for each in results] == ["parent_missing", "accepted", "accepted"]
+
+
 def test_replayed_rejection_has_the_same_result_and_one_log_entry(phone, farmer):
     op = build_op("visit", build_visit(farmer["id"], status="unknown"))
 
