@@ -7,7 +7,7 @@ from accounts.sessions import start_session
 from accounts.tests.factories import MemberFactory
 from clinics.tests.factories import ClinicFactory
 
-pytest_plugins = ["sync.tests.fixtures"]
+pytest_plugins = ["sync.tests.endpoints", "sync.tests.fixtures"]
 
 
 @pytest.fixture(autouse=True)

@@ -1,14 +1,10 @@
 """Who may call which endpoint. A new URL needs a row here."""
 
-import re
-
 import pytest
-from django.core.files.uploadedfile import SimpleUploadedFile
-from django.urls import URLResolver, get_resolver
 
 from accounts.models import Member
-from accounts.tests.factories import PASSWORD, MemberFactory
-from sync.tests.payloads import build_image, create_id
+from accounts.tests.factories import MemberFactory
+from sync.tests.endpoints import list_endpoints
 from sync.tests.phone import Phone
 
 ACTORS = ("no token", "another clinic", "unshared", "shared", "admin", "deactivated")
@@ -51,16 +47,6 @@ PUBLIC_ENDPOINTS = {
 }
 
 
-def list_endpoints(patterns, prefix=""):
-    for pattern in patterns:
-        route = f"{prefix}{pattern.pattern}"
-        if isinstance(pattern, URLResolver):
-            yield from list_endpoints(pattern.url_patterns, route)
-            continue
-        methods = set(pattern.callback.view_class().allowed_methods) - {"HEAD", "OPTIONS"}
-        yield from (f"{method} {route}" for method in methods)
-
-
 @pytest.fixture
 def clients(anonymous_client, foreign_phone, colleague_phone, admin_phone, phone, clinic, farmer):
     shared_phone, deactivated_phone = (Phone(MemberFactory(clinic=clinic)) for _ in range(2))
@@ -71,50 +57,8 @@ def clients(anonymous_client, foreign_phone, colleague_phone, admin_phone, phone
     return dict(zip(ACTORS, [anonymous_client, *(each.client for each in phones)], strict=True))
 
 
-@pytest.fixture
-def send_request(admin_phone, phone, visit):
-    """Return a function that sends a valid request to an endpoint."""
-    invitation = admin_phone.client.post(
-        "/team/invitations", {"name": "A", "email": "a@example.com"}
-    )
-    path_values = {
-        "key": phone.upload_photo(visit),
-        "member_id": phone.member_id,
-        "invitation_id": invitation.json()["id"],
-    }
-    image = SimpleUploadedFile("photo.jpg", build_image())
-    spreadsheet = SimpleUploadedFile("rows.csv", b"Name\nNeem")
-    json_bodies = {
-        "GET exports/records": {"startDate": "2025-01-01", "endDate": "2025-12-31"},
-        "POST sync/ops": {"ops": []},
-        "POST auth/change-password": {"currentPassword": PASSWORD, "newPassword": "guava-season"},
-        "POST team/transfer": {
-            "fromMemberId": phone.member_id,
-            "toMemberId": admin_phone.member_id,
-        },
-        "PATCH team/members/<uuid:member_id>": {"role": "admin"},
-        "POST team/invitations": {"name": "B", "email": "b@example.com"},
-    }
-    multipart_bodies = {
-        "POST media": {"id": create_id(), "visitId": visit["id"], "file": image},
-        "POST imports/farmers": {"file": spreadsheet},
-        "POST imports/catalog": {"file": spreadsheet},
-    }
-
-    def send(client, endpoint):
-        method, route = endpoint.split()
-        path = "/" + re.sub(r"<uuid:(\w+)>", lambda match: path_values[match.group(1)], route)
-        if endpoint in multipart_bodies:
-            return client.post(path, multipart_bodies[endpoint], format="multipart")
-        return getattr(client, method.lower())(path, json_bodies.get(endpoint))
-
-    return send
-
-
 def test_tables_cover_every_endpoint():
-    endpoints = set(list_endpoints(get_resolver().url_patterns))
-
-    assert endpoints == PROTECTED_ENDPOINTS.keys() | PUBLIC_ENDPOINTS.keys()
+    assert list_endpoints() == PROTECTED_ENDPOINTS.keys() | PUBLIC_ENDPOINTS.keys()
 
 
 @pytest.mark.parametrize("actor", ACTORS)
