@@ -56,6 +56,11 @@ test('a rejected payment is not on the bill PDF', async () => {
   expect(document).toMatchObject({ html: expect.not.stringContaining('₹777.00') });
 });
 
+test('no reminder goes out while a rejected payment may be money in hand', async () => {
+  const { phone, farmerId } = await openPhoneWithRejectedPayment();
+  expect(await sendReminder(phone, { farmerId })).toBe('payment_rejected');
+});
+
 test('a rejected payment can be corrected to the balance', async () => {
   const { admin, phone, input } = await openPhoneWithRejectedPayment();
   await recordPayment(phone, { ...input, amount: 600_00 });

@@ -1,5 +1,9 @@
+import { and, eq } from 'drizzle-orm';
+
+import { isAnyOf } from '@/database/conditions';
 import { findRecord } from '@/database/rows';
-import type { MemberContext } from '@/database/types';
+import { payments } from '@/database/tables/payments';
+import type { DatabaseReader, MemberContext } from '@/database/types';
 import { createBillDocument } from '@/documents/billDocument';
 import type { PdfDocument } from '@/documents/context';
 import { loadDocumentBase } from '@/documents/loadDocumentBase';
@@ -35,6 +39,12 @@ export async function loadBillDocument(
   });
 }
 
+/** A rejected payment may be money that the farmer did hand over, so nobody asks for it again. */
+async function hasRejectedPayment(reader: DatabaseReader, billIds: string[]): Promise<boolean> {
+  const isRejected = and(isAnyOf(payments.billId, billIds), eq(payments.isRejected, true));
+  return (await reader.$count(payments, isRejected)) > 0;
+}
+
 export interface ReminderArgs {
   farmerId: string;
   /** Without it, one message covers all the farmer's open bills. */
@@ -45,7 +55,7 @@ export interface ReminderArgs {
 export async function sendReminder(
   context: MemberContext,
   { farmerId, billId }: ReminderArgs,
-): Promise<'opened' | 'nothing_due' | SharingError> {
+): Promise<'opened' | 'nothing_due' | 'payment_rejected' | SharingError> {
   const clinic = await findRecord(context.database, 'clinic', context.clinicId);
   const farmer = await findRecord(context.database, 'farmer', farmerId);
   if (clinic === null || farmer === null) return 'removed';
@@ -54,6 +64,8 @@ export async function sendReminder(
   const openBills = await listOpenBills(context.database, farmerId);
   const bills = openBills.filter((bill) => billId === undefined || bill.id === billId);
   if (bills.length === 0) return 'nothing_due';
+  const billIds = bills.map((bill) => bill.id);
+  if (await hasRejectedPayment(context.database, billIds)) return 'payment_rejected';
 
   const text = createReminderText({ clinic, farmer, bills, appLanguage: getLanguage() });
   await sendWhatsAppText(context.services, farmer.phone, text);
