@@ -14,11 +14,11 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
   const { t } = useTranslation();
   const actions = useVisitActions(detail);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { visit, farmer, cycle } = detail;
+  const { visit, farmer } = detail;
   const isPlanned = visit.status === 'planned';
   const secondaryAction = isPlanned ? actions.markDone : actions.edit;
   // A template counts its days from a cycle.
-  const canSaveAsTemplate = cycle !== null && getScheduleRange(visit) !== null;
+  const canSaveAsTemplate = visit.cycleId !== null && getScheduleRange(visit) !== null;
 
   return (
     <StackScreen

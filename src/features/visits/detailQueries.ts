@@ -9,6 +9,8 @@ import type { CalendarDate, Farmer, SeasonCycle, Visit } from '@/domain/records'
 import { getScheduleRange } from '@/domain/schedule';
 import { getConsultancySummary, type ConsultancySummary } from '@/features/consultancies/queries';
 
+import { getVisitCycle } from './visitCycle';
+
 const DEFAULT_VISIT_INTERVAL_DAYS = 7;
 
 export interface VisitDetail {
@@ -22,6 +24,13 @@ export interface VisitDetail {
   nextVisit: Pick<Visit, 'id' | 'scheduledAt'> | null;
 }
 
+/** A visit saved before its season was added takes that season, for its pre-harvest warnings. */
+function findCycle(context: MemberContext, visit: Visit): Promise<SeasonCycle | null> {
+  if (visit.cycleId !== null) return findRecord(context.database, 'seasonCycle', visit.cycleId);
+  const visitDate = getLocalDate(visit.scheduledAt);
+  return getVisitCycle(context, { visitId: visit.id, farmerId: visit.farmerId, visitDate });
+}
+
 export async function getVisitDetail(
   context: MemberContext,
   { visitId }: { visitId: string },
@@ -29,7 +38,7 @@ export async function getVisitDetail(
   const { database } = context;
   const visit = await findRecord(database, 'visit', visitId);
   if (visit === null) return null;
-  const { farmerId, cycleId, consultancyId } = visit;
+  const { farmerId, consultancyId } = visit;
 
   const [nextVisit = null] = await database
     .select({ id: visits.id, scheduledAt: visits.scheduledAt })
@@ -46,7 +55,7 @@ export async function getVisitDetail(
   return {
     visit,
     farmer: await findRecord(database, 'farmer', farmerId),
-    cycle: cycleId ? await findRecord(database, 'seasonCycle', cycleId) : null,
+    cycle: await findCycle(context, visit),
     consultancy: consultancyId ? await getConsultancySummary(context, { consultancyId }) : null,
     consultantName: (await findRecord(database, 'member', visit.memberId))?.name ?? '',
     nextVisit,

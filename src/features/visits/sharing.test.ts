@@ -1,7 +1,13 @@
 import { findRecord } from '@/database/rows';
 import type { Farmer, Visit } from '@/domain/records';
 
-import { buildFarmer, buildPrescriptionLine, buildVisit } from '../../../tests/support/builders';
+import {
+  buildFarmer,
+  buildPrescriptionLine,
+  buildSeasonCycle,
+  buildVisit,
+  getDateFromToday,
+} from '../../../tests/support/builders';
 import { buildCatalog } from '../../../tests/support/catalog';
 import { openLocalContext, storeRecords } from '../../../tests/support/localContext';
 import { submitVisitForm } from '../../../tests/support/visits';
@@ -58,6 +64,23 @@ test('a cycle that has not reached the phone blocks the PDF', async () => {
   const { context, visitId } = await openContext({ cycleId: 'unknown' });
 
   expect(await shareVisitPdf(context, { visitId })).toBe('missing_records');
+});
+
+test('a visit saved before its season was added prints the pre-harvest warning', async () => {
+  const { context, device, visit, visitId } = await openContext();
+  const cycle = buildSeasonCycle({
+    farmerId: visit.farmerId,
+    expectedHarvestDate: getDateFromToday(10),
+  });
+  const preHarvestIntervals = [{ crop: cycle.crop, days: 30 }];
+  await storeRecords(context, {
+    seasonCycle: [cycle],
+    subProduct: catalog.subProduct.map((subProduct) => ({ ...subProduct, preHarvestIntervals })),
+  });
+
+  await shareVisitPdf(context, { visitId });
+
+  expect(device.printer.jobs[0]?.html).toContain('wait 30 days');
 });
 
 test('an inactive variant still prints on its old visit', async () => {
