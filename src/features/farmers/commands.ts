@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { listRecords } from '@/database/rows';
 import { farmerShares } from '@/database/tables/farmerShares';
-import type { DatabaseReader, MemberContext } from '@/database/types';
+import type { MemberContext } from '@/database/types';
 import { getFarmerDisplayName, getPlotGroupId } from '@/domain/farmers';
 import type { Farmer } from '@/domain/records';
 import { runWrite, type Writer } from '@/sync/writer';
