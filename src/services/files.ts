@@ -33,6 +33,15 @@ export async function moveToCache(sourceUri: string, fileName: string): Promise<
   return file.uri;
 }
 
+/** Deletes a library's file in the cache directory. On a failure it stays until the OS evicts it. */
+export function deleteCachedFile(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch (error) {
+    console.warn(`The cached file ${uri} could not be deleted.`, error);
+  }
+}
+
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }

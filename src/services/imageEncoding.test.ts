@@ -1,12 +1,16 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
+import { deleteCachedFile } from './files';
 import { encodeLogo, encodePhoto } from './imageEncoding';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
-jest.mock('./files', () => ({ moveToCache: async (uri: string) => uri }));
+jest.mock('./files', () => ({
+  moveToCache: async (uri: string) => uri,
+  deleteCachedFile: jest.fn(),
+}));
 
 let unreleasedCount = 0;
 
@@ -45,6 +49,12 @@ test.each([
   ['800x600.png', '800x600.jpeg', '400x300.jpeg'],
 ])('encodes the photo %s as %s with the thumbnail %s', async (sourceUri, uri, thumbnailUri) => {
   expect(await encodePhoto(sourceUri)).toEqual({ uri, thumbnailUri });
+});
+
+test("deletes the picker's copy of a photo", async () => {
+  await encodePhoto('5000x4000.heic');
+
+  expect(deleteCachedFile).toHaveBeenLastCalledWith('5000x4000.heic');
 });
 
 test('encodes a logo as PNG', async () => {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import { moveToCache } from './files';
+import { deleteCachedFile, moveToCache } from './files';
 import type { LocalFile, PickedImage } from './types';
 
 const PHOTO_MAX_SIDE = 1600;
@@ -13,6 +13,8 @@ const LOGO_FILE_NAME = 'logo.png';
 export async function encodePhoto(sourceUri: string): Promise<PickedImage> {
   const uri = await encodeImage(sourceUri, PHOTO_MAX_SIDE, SaveFormat.JPEG, 'photo.jpg');
   const thumbnailUri = await encodeImage(uri, THUMBNAIL_MAX_SIDE, SaveFormat.JPEG, 'thumbnail.jpg');
+  // The picker's full-size copy takes megabytes, keeps the location and would outlive sign-out.
+  deleteCachedFile(sourceUri);
   return { uri, thumbnailUri };
 }
 
