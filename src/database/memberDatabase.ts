@@ -7,8 +7,17 @@ import type { Database } from './types';
 
 export const SCHEMA_VERSION = migrations.length;
 
-/** FULL makes a commit survive a power loss, which the NORMAL default of some builds does not. */
-export const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
+/**
+ * FULL makes a commit survive a power loss, which the NORMAL default of some builds does not.
+ * A pulled page changes more than the default 2 MB cache holds, and its inserts would otherwise
+ * write their statement journals to temporary files.
+ */
+export const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;
+`;
 
 function getDatabaseName(memberId: string): string {
   return `member-${memberId}.db`;

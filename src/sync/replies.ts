@@ -1,5 +1,5 @@
 /** Validates the server's replies, while accepting what a newer server may add. */
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import { ApiError } from '@/api/errors';
 import { zCatalog, zChangePage, zPushResult } from '@/api/generated/zod.gen';
@@ -28,8 +28,19 @@ export function createReplyError(message: string): ApiError {
   return new ApiError(200, 'invalid_reply', null, message);
 }
 
+const compiledSchemas = new WeakMap<ZodType, ZodType>();
+
+/** Compiles on first use, so that the launch does not wait for it. */
+function getCompiledSchema(schema: ZodType): ZodType {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, compiledSchema);
+  return compiledSchema;
+}
+
 /** Returns `body` itself, so that unknown fields inside a list survive an edit. */
 export function validateReply<T>(schema: ZodType<T>, body: unknown): T {
+  // Unlike safeParse, validate copies nothing, but it does not say what is wrong.
+  if (z.validate(getCompiledSchema(schema), body)) return body as T;
   const issues = schema.safeParse(body).error?.issues ?? [];
   const issue = issues.find(({ code }) => !TOLERATED_ISSUE_CODES.includes(code));
   if (issue) throw createReplyError(`Reply field "${issue.path.join('.')}": ${issue.message}.`);

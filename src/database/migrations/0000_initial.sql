@@ -21,10 +21,10 @@ CREATE TABLE `bills` (
 	`lines` text NOT NULL
 );
 
-CREATE INDEX `billsByFarmer` ON `bills` (`farmerId`,`issueDate`);
+CREATE INDEX `billsByFarmer` ON `bills` (`farmerId`,`issueDate`,`number`,`draftNumber`);
 CREATE INDEX `billsByIssueDate` ON `bills` (`issueDate`,`number`);
-CREATE INDEX `billsByStatus` ON `bills` (`status`,`dueDate`,`total`,`paidAmount`);
-CREATE INDEX `billsByConsultancy` ON `bills` (`consultancyId`) WHERE "bills"."consultancyId" is not null;
+CREATE INDEX `billsByStatus` ON `bills` (`status`,`issueDate`,`dueDate`,`total`,`paidAmount`,`farmerId`);
+CREATE INDEX `billsByConsultancy` ON `bills` (`consultancyId`,`status`,`subtotal`) WHERE "bills"."consultancyId" is not null;
 CREATE TABLE `clinics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

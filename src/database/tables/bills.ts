@@ -28,11 +28,22 @@ export const bills = sqliteTable(
     lines: text({ mode: 'json' }).$type<BillLine[]>().notNull(),
   },
   (table) => [
-    index('billsByFarmer').on(table.farmerId, table.issueDate),
+    // Covers the count of the bills that match a search.
+    index('billsByFarmer').on(table.farmerId, table.issueDate, table.number, table.draftNumber),
     index('billsByIssueDate').on(table.issueDate, table.number),
-    // Covers the filter counts and the overdue and outstanding sums.
-    index('billsByStatus').on(table.status, table.dueDate, table.total, table.paidAmount),
-    index('billsByConsultancy').on(table.consultancyId).where(isNotNull(table.consultancyId)),
+    // Orders the filtered lists, and covers the overdue and outstanding sums.
+    index('billsByStatus').on(
+      table.status,
+      table.issueDate,
+      table.dueDate,
+      table.total,
+      table.paidAmount,
+      table.farmerId,
+    ),
+    // Covers the unbilled fees.
+    index('billsByConsultancy')
+      .on(table.consultancyId, table.status, table.subtotal)
+      .where(isNotNull(table.consultancyId)),
   ],
 );
 

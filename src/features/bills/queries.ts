@@ -1,4 +1,4 @@
-import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import { containsText, matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
@@ -6,9 +6,11 @@ import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
 import type { DatabaseReader, MemberContext } from '@/database/types';
 import { compareBillsByAge } from '@/domain/dues';
-import type { CalendarDate, Farmer, MinorUnits } from '@/domain/records';
+import { BILL_STATUSES, type CalendarDate, type Farmer, type MinorUnits } from '@/domain/records';
 
 import { countBills, isOpen, isOverdue, sumBalances } from './conditions';
+
+const NOT_PAID_STATUSES = BILL_STATUSES.filter((status) => status !== 'paid');
 
 export const BILL_FILTERS = ['all', 'paid', 'unpaid', 'overdue', 'partial'] as const;
 export type BillFilter = (typeof BILL_FILTERS)[number];
@@ -65,21 +67,30 @@ export function listBills(
 }
 
 export async function countBillsByFilter(
-  context: MemberContext,
+  { database }: MemberContext,
   { searchText, today }: BillSearch,
 ): Promise<Record<BillFilter, number>> {
-  const [counts] = await context.database
+  const searchCondition = matchesBillSearch(searchText);
+  // A cross join keeps farmers as the outer loop: one lookup per farmer instead of one per bill.
+  const totalCount = database
+    .select({ billCount: count() })
+    .from(farmers)
+    .crossJoin(bills)
+    .where(and(eq(bills.farmerId, farmers.id), searchCondition));
+  // Paid bills are nearly all of an old clinic's bills, so they are counted as the remainder.
+  const [counts] = await database
     .select({
-      all: count(),
-      paid: countBills(eq(bills.status, 'paid')),
+      all: sql<number>`${totalCount}`,
+      notPaid: count(),
       unpaid: countBills(eq(bills.status, 'unpaid')),
       overdue: countBills(isOverdue(today)),
       partial: countBills(eq(bills.status, 'partial')),
     })
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))
-    .where(matchesBillSearch(searchText));
-  return counts ?? { all: 0, paid: 0, unpaid: 0, overdue: 0, partial: 0 };
+    .where(and(inArray(bills.status, NOT_PAID_STATUSES), searchCondition));
+  const { all = 0, notPaid = 0, unpaid = 0, overdue = 0, partial = 0 } = counts ?? {};
+  return { all, paid: all - notPaid, unpaid, overdue, partial };
 }
 
 export async function hasAnyBill(context: MemberContext): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, lte, max, notExists, or, sql } from 'drizzle-orm';
 
 import { farmers } from '@/database/tables/farmers';
 import { seasonCycles } from '@/database/tables/seasonCycles';
@@ -29,32 +29,42 @@ export async function listDueFarmers(
   { database }: MemberContext,
   { today, limit }: { today: CalendarDate; limit: number },
 ): Promise<DueFarmer[]> {
+  const isFarmersVisit = eq(visits.farmerId, farmers.id);
   const isDone = eq(visits.status, 'done');
-  const isUpcoming = and(
-    eq(visits.status, 'planned'),
-    gte(visits.scheduledAt, getDayBounds(today).start),
-  );
-  const scheduleEndDate = sql<CalendarDate | null>`max(${visits.scheduleEndDate}) filter (where ${isDone})`;
-  const lastVisitAt = sql<Instant | null>`max(${visits.scheduledAt}) filter (where ${isDone})`;
+  const upcomingVisits = database
+    .select({ farmerId: visits.farmerId })
+    .from(visits)
+    .where(
+      and(
+        isFarmersVisit,
+        gte(visits.scheduledAt, getDayBounds(today).start),
+        eq(visits.status, 'planned'),
+      ),
+    );
+  const scheduleEndDate = max(visits.scheduleEndDate);
   const daysFromToday = sql`abs(julianday(${scheduleEndDate}) - julianday(${today}))`;
-  const activeFarmerIds = database
-    .select({ farmerId: seasonCycles.farmerId })
-    .from(seasonCycles)
-    .where(eq(seasonCycles.status, 'active'));
 
+  // A cross join keeps the active cycles as the outer loop, so past seasons' farmers are not read.
   const { id, name, plotName } = farmers;
   const rows = await database
-    .select({ farmer: { id, name, plotName }, scheduleEndDate, lastVisitAt })
-    .from(farmers)
-    .leftJoin(visits, eq(visits.farmerId, id))
-    .where(and(eq(farmers.archived, false), inArray(id, activeFarmerIds)))
-    .groupBy(id)
-    .having(
+    .select({
+      farmer: { id, name, plotName },
+      scheduleEndDate,
+      lastVisitAt: max(visits.scheduledAt),
+    })
+    .from(seasonCycles)
+    .crossJoin(farmers)
+    .leftJoin(visits, and(isFarmersVisit, isDone))
+    .where(
       and(
-        sql`count(*) filter (where ${isUpcoming}) = 0`,
-        or(isNull(scheduleEndDate), lte(scheduleEndDate, addDays(today, DUE_LEAD_DAY_COUNT))),
+        eq(seasonCycles.status, 'active'),
+        eq(id, seasonCycles.farmerId),
+        eq(farmers.archived, false),
+        notExists(upcomingVisits),
       ),
     )
+    .groupBy(seasonCycles.farmerId)
+    .having(or(isNull(scheduleEndDate), lte(scheduleEndDate, addDays(today, DUE_LEAD_DAY_COUNT))))
     .orderBy(sql`${daysFromToday} nulls last`, farmers.sortKey, id)
     .limit(limit);
 

@@ -1,5 +1,5 @@
 /** Every query joins farmers, as the lists do, because a record can arrive before its farmer. */
-import { count, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { bills } from '@/database/tables/bills';
 import { consultancies } from '@/database/tables/consultancies';
@@ -115,13 +115,14 @@ async function listMonthlyCollections(
 
 function listTopProducts(reader: DatabaseReader, filter: ReportFilter): Promise<TopProduct[]> {
   // Grouping by variant first looks the catalog up once per variant instead of once per line.
-  const variantId = sql<string>`line.value ->> 'variantId'`;
+  // json_tree parses a visit's lines once, where json_each and ->> would parse each line again.
+  const variantId = sql<string>`field.atom`;
   const usage = reader
     .select({ variantId: variantId.as('variantId'), lineCount: count().as('lineCount') })
     .from(visits)
     .innerJoin(farmers, eq(farmers.id, visits.farmerId))
-    .crossJoin(sql`json_each(${visits.lines}) as line`)
-    .where(isDoneVisit(filter))
+    .crossJoin(sql`json_tree(${visits.lines}) as field`)
+    .where(and(isDoneVisit(filter), sql`field.key = 'variantId'`))
     .groupBy(variantId)
     .as('usage');
   const lineCount = sql<number>`sum(${usage.lineCount})`;

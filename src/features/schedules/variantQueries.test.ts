@@ -31,6 +31,23 @@ test('a recently prescribed variant comes first', async () => {
   expect(await searchLabels()).toEqual(['Sunshield', 'Leafguard']);
 });
 
+test('recent variants keep the order of their lines', async () => {
+  const lines = [sunshield, leafguard].map(({ id }) => buildPrescriptionLine({ variantId: id }));
+  await storeRecords(context, {
+    visit: [buildVisit({ farmerId: 'farmer', memberId: context.memberId, lines })],
+  });
+  expect(await searchLabels()).toEqual(['Sunshield', 'Leafguard']);
+});
+
+test('recent variants count toward the limit', async () => {
+  const lines = [buildPrescriptionLine({ variantId: sunshield.id })];
+  await storeRecords(context, {
+    visit: [buildVisit({ farmerId: 'farmer', memberId: context.memberId, lines })],
+  });
+  const results = await searchAvailableVariants(context, { searchText: '', limit: 1 });
+  expect(results).toMatchObject([{ path: { variant: { label: 'Sunshield' } }, isRecent: true }]);
+});
+
 test('a search matches words from different catalog levels', async () => {
   expect(await searchLabels('sunshield fungicide')).toEqual(['Sunshield']);
 });

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import { isAnyOf, matchesSearch } from '@/database/conditions';
 import { products } from '@/database/tables/products';
@@ -13,14 +13,7 @@ import { listRecentVariantIds } from './historyQueries';
 /** Null marks an id that this phone's catalog lacks. Undefined marks one that was not requested. */
 export type VariantPathsById = Record<string, VariantPath | null | undefined>;
 
-const SQLITE_NO_LIMIT = -1;
-
-function selectVariantPaths(
-  reader: DatabaseReader,
-  condition: SQL | undefined,
-  order: SQL[] = [],
-  limit = SQLITE_NO_LIMIT,
-): Promise<VariantPath[]> {
+function selectVariantPaths(reader: DatabaseReader) {
   return reader
     .select({
       productType: productTypes,
@@ -31,10 +24,7 @@ function selectVariantPaths(
     .from(variants)
     .innerJoin(subProducts, eq(subProducts.id, variants.subProductId))
     .innerJoin(products, eq(products.id, subProducts.productId))
-    .innerJoin(productTypes, eq(productTypes.id, products.typeId))
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit);
+    .innerJoin(productTypes, eq(productTypes.id, products.typeId));
 }
 
 /** Includes inactive variants. Omits the ids that this phone's catalog lacks. */
@@ -42,7 +32,7 @@ export async function listVariantPaths(
   reader: DatabaseReader,
   variantIds: readonly string[],
 ): Promise<Map<string, VariantPath>> {
-  const paths = await selectVariantPaths(reader, isAnyOf(variants.id, variantIds));
+  const paths = await selectVariantPaths(reader).where(isAnyOf(variants.id, variantIds));
   return new Map(paths.map((path) => [path.variant.id, path]));
 }
 
@@ -66,13 +56,26 @@ export async function searchAvailableVariants(
     ...levels.map((level) => eq(level.active, true)),
     matchesSearch(searchText, ...levels.map((level) => level.searchText)),
   );
-  const order = [
-    sql`nullif(instr(${recentIds.join()}, ${variants.id}), 0) nulls last`,
-    sql`${products.name} collate nocase`,
-    sql`${subProducts.name} collate nocase`,
-    sql`${variants.label} collate nocase`,
-    sql`${variants.id}`,
-  ];
-  const paths = await selectVariantPaths(context.database, condition, order, limit);
-  return paths.map((path) => ({ path, isRecent: recentIds.includes(path.variant.id) }));
+  const recentPaths = await selectVariantPaths(context.database)
+    .innerJoin(
+      sql`json_each(${JSON.stringify(recentIds)}) as recent`,
+      eq(variants.id, sql`recent.value`),
+    )
+    .where(condition)
+    .orderBy(sql`recent.rowid`)
+    .limit(limit);
+  const recentItems = recentPaths.map((path) => ({ path, isRecent: true }));
+  // Ordering by name reads the whole catalog, which a page of recent variants does not need.
+  if (recentItems.length === limit) return recentItems;
+
+  const otherPaths = await selectVariantPaths(context.database)
+    .where(and(condition, not(isAnyOf(variants.id, recentIds))))
+    .orderBy(
+      sql`${products.name} collate nocase`,
+      sql`${subProducts.name} collate nocase`,
+      sql`${variants.label} collate nocase`,
+      variants.id,
+    )
+    .limit(limit - recentItems.length);
+  return [...recentItems, ...otherPaths.map((path) => ({ path, isRecent: false }))];
 }
