@@ -2,6 +2,7 @@ import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import ContentLoader, { Circle, Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radii } from '@/theme/tokens';
 
@@ -39,6 +40,7 @@ export type SkeletonShape = keyof typeof SHAPES;
 
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const [width, setWidth] = useState(0);
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
@@ -57,6 +59,7 @@ export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
     >
       {isVisible && width > 0 && (
         <ContentLoader
+          animate={!isMotionReduced}
           width={width}
           height={HEIGHT}
           backgroundColor={colors.outline}

@@ -4,7 +4,11 @@ require('react-native-gesture-handler/jestSetup');
 // React Navigation's stack reads the deprecated InteractionManager, which warns in each test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  // The library's mock lacks this hook.
+  useReducedMotion: () => false,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
