@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import type { DeviceSteps } from './types';
+import type { DeviceSteps, SceneState } from './types';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const APP_START_TIMEOUT_MS = 90_000;
@@ -9,7 +9,7 @@ export async function waitForApp(page: Page): Promise<void> {
   await page.getByRole('button').first().waitFor({ timeout: APP_START_TIMEOUT_MS });
 }
 
-export function createDeviceSteps(page: Page, apiUrl: string): DeviceSteps {
+export function createDeviceSteps(page: Page, apiUrl: string, state: SceneState): DeviceSteps {
   const matchPath = (pathPrefix: string) => (url: URL) => url.href.startsWith(apiUrl + pathPrefix);
 
   return {
@@ -36,9 +36,13 @@ export function createDeviceSteps(page: Page, apiUrl: string): DeviceSteps {
       await page.route(matchPath(pathPrefix), (route) => route.fulfill({ status, json: body }));
     },
     async holdRequests(pathPrefix) {
+      state.hasHeldRequests = true;
       await page.route(matchPath(pathPrefix), () => {});
     },
-    restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
+    async restoreRequests() {
+      state.hasHeldRequests = false;
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    },
     async failStatements(pattern) {
       await page.evaluate((value) => (window.device.failingStatements = value), pattern);
     },

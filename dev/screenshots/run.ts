@@ -23,6 +23,8 @@ import { VARIANTS, type Variant } from './variants';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
 const WORKERS_PER_VARIANT = Math.ceil(availableParallelism() / VARIANTS.length);
 
+type RunOptions = Omit<RunEnvironment, 'server' | 'browser'>;
+
 const reportedWarnings = new Set<string>();
 
 function reportResult(scene: Scene, variant: Variant, result: SceneResult): void {
@@ -36,21 +38,24 @@ function reportResult(scene: Scene, variant: Variant, result: SceneResult): void
   if (result.errors.length > 0) process.exitCode = 1;
 }
 
-/** Each worker has a server of its own, whose data is restored before each scene. */
-async function runWorker(
-  queue: Scene[],
-  variant: Variant,
-  environment: Omit<RunEnvironment, 'server'>,
-): Promise<void> {
+/** Each worker has its own browser and server. The data is restored before each scene. */
+async function runWorker(queue: Scene[], variant: Variant, environment: RunOptions): Promise<void> {
   const server = await startApiServer();
+  let browser: Browser | undefined;
   try {
+    browser = await launchChromium();
     const snapshot = await prepareSnapshot(server, variant);
     for (let scene = queue.shift(); scene; scene = queue.shift()) {
       await restoreSnapshot(server, snapshot);
-      const result = await runScene(scene, variant, snapshot.sample, { ...environment, server });
+      const result = await runScene(scene, variant, snapshot.sample, {
+        ...environment,
+        server,
+        browser,
+      });
       reportResult(scene, variant, result);
     }
   } finally {
+    await browser?.close();
     await server.stop();
   }
 }
@@ -58,7 +63,7 @@ async function runWorker(
 async function runVariant(
   scenes: Scene[],
   variant: Variant,
-  environment: Omit<RunEnvironment, 'server'>,
+  environment: RunOptions,
 ): Promise<void> {
   const queue = [...scenes];
   const workerCount = Math.min(WORKERS_PER_VARIANT, scenes.length);
@@ -73,11 +78,8 @@ async function captureScenes(
   hasLargeText: boolean,
 ): Promise<void> {
   const preview = await startPreviewServer(process.env.PREVIEW_URL);
-  let browser: Browser | undefined;
   try {
-    browser = await launchChromium();
     const environment = {
-      browser,
       previewUrl: preview.url,
       outputDirectory: OUTPUT_DIRECTORY,
       hasLargeText,
@@ -85,7 +87,6 @@ async function captureScenes(
     await Promise.all(variants.map((variant) => runVariant(scenes, variant, environment)));
   } finally {
     preview.stop();
-    await browser?.close();
   }
 }
 

@@ -44,7 +44,8 @@ export async function runScene(
   const result: SceneResult = { errors: [], warnings: [], fileNames: [] };
   const page = await openPage(variant, environment);
   const t = i18n.getFixedT(language);
-  const steps = createSteps(page, sample, t);
+  const state = { hasHeldRequests: false };
+  const steps = createSteps(page, sample, t, state);
 
   function recordError(message: string): void {
     if (!scene.expectedErrors?.some((pattern) => pattern.test(message))) {
@@ -92,7 +93,7 @@ export async function runScene(
     await Promise.race([waitForApp(page), rejectOnPageError(page)]);
     await scene.run({
       ...steps,
-      ...createDeviceSteps(page, server.apiUrl),
+      ...createDeviceSteps(page, server.apiUrl, state),
       page,
       t,
       language,

@@ -4,18 +4,19 @@ import type { TFunction } from 'i18next';
 import type { Locator, Page } from 'playwright-core';
 
 import type { AccountKey, Sample } from './clinics';
-import type { ControlOptions, Label, Role, Steps } from './types';
+import type { ControlOptions, Label, Role, SceneState, Steps } from './types';
 
-export const STEP_TIMEOUT_MS = 20_000;
+export const STEP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 200;
 const QUIET_PERIOD_MS = 200;
-/** A skeleton or a held request keeps the app busy, so the wait for idleness is bounded. */
-const IDLE_TIMEOUT_MS = 6_000;
+/** A held request keeps the app busy, so the wait for idleness then ends sooner. */
+const HELD_IDLE_TIMEOUT_MS = 6_000;
 const PRESSABLE_ROLES: Role[] = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 const INPUT_ROLES: Role[] = ['textbox', 'searchbox'];
 
-export function createSteps(page: Page, sample: Sample, t: TFunction): Steps {
-  const waitUntilIdle = (): Promise<void> => waitUntilPageIsIdle(page);
+export function createSteps(page: Page, sample: Sample, t: TFunction, state: SceneState): Steps {
+  const waitUntilIdle = (): Promise<void> =>
+    waitUntilPageIsIdle(page, state.hasHeldRequests ? HELD_IDLE_TIMEOUT_MS : STEP_TIMEOUT_MS);
   const findText = (text: Label): Locator =>
     page.getByText(text).and(page.locator(':not([aria-hidden="true"] *):visible')).first();
 
@@ -90,7 +91,7 @@ export function scrollTallestView(page: Page, pixels: number): Promise<number> {
 }
 
 /** Idle means no query, request, image load, finite animation or DOM change for a quiet period. */
-function waitUntilPageIsIdle(page: Page): Promise<void> {
+function waitUntilPageIsIdle(page: Page, idleTimeoutMs: number): Promise<void> {
   return page.evaluate(
     async ({ quietPeriodMs, timeoutMs }) => {
       const deadline = Date.now() + timeoutMs;
@@ -117,6 +118,6 @@ function waitUntilPageIsIdle(page: Page): Promise<void> {
       } while (Date.now() - lastActivityTime < quietPeriodMs && Date.now() < deadline);
       observer.disconnect();
     },
-    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: IDLE_TIMEOUT_MS },
+    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: idleTimeoutMs },
   );
 }

@@ -55,6 +55,11 @@ export interface DeviceSteps {
   restartApp(): Promise<void>;
 }
 
+/** What the device steps change and the other steps read. */
+export interface SceneState {
+  hasHeldRequests: boolean;
+}
+
 export interface CaptureOptions {
   /** Grows the viewport until the scrolling content fits. */
   isFullHeight?: boolean;
