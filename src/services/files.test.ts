@@ -70,3 +70,11 @@ test('clearCache deletes cached files and keeps documents', async () => {
 
   expect([...mockContents.keys()]).toEqual(['documents/logo.png']);
 });
+
+test("clearCache deletes the camera's own copy of a photo", async () => {
+  mockContents.set('cache/ImagePicker/original.jpg', '1');
+
+  await files.clearCache();
+
+  expect([...mockContents.keys()]).toEqual([]);
+});

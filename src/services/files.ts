@@ -4,6 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileService } from './types';
 
 const CACHE_DIRECTORY = 'temporary';
+/** Expo's modules leave photos, spreadsheets and PDFs in these parts of the cache directory. */
+const LIBRARY_CACHE_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
 
 export const files: FileService = {
   getUri: (path) => getDocumentFile(path).uri,
@@ -23,7 +25,11 @@ export const files: FileService = {
     file.write(bytes);
     return file.uri;
   },
-  clearCache: async () => deleteIfPresent(new Directory(Paths.cache, CACHE_DIRECTORY)),
+  async clearCache() {
+    for (const name of [CACHE_DIRECTORY, ...LIBRARY_CACHE_DIRECTORIES]) {
+      deleteIfPresent(new Directory(Paths.cache, name));
+    }
+  },
 };
 
 /** Renames a library's output file and brings it within the reach of clearCache. */

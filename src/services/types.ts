@@ -66,7 +66,7 @@ export interface FileService {
   copyToCache(sourceUri: string, fileName: string): Promise<string>;
   /** Returns the URI of a new file in the cache directory. */
   writeToCache(fileName: string, bytes: Uint8Array): Promise<string>;
-  /** Deletes every file that copyToCache and writeToCache made. */
+  /** Deletes the files that copyToCache, writeToCache, the pickers and the printer made. */
   clearCache(): Promise<void>;
 }
 
