@@ -1,9 +1,10 @@
 /** Stores what the server answered to an op. */
 import { eq } from 'drizzle-orm';
 
-import type { AnyRecord } from '@/database/entities';
+import { getDefinition, type AnyRecord } from '@/database/entities';
 import type { SyncError } from '@/database/queueColumns';
 import { losingVersions } from '@/database/tables/losingVersions';
+import type { ServerCopy } from '@/database/tables/serverCopies';
 import { syncOps, type SyncOp } from '@/database/tables/syncOps';
 
 import { countAttempt, markRejected } from './backoff';
@@ -37,11 +38,19 @@ async function applyRejection(scope: WriteScope, op: SyncOp, error: SyncError): 
   await reconcileRecord(scope, op);
 }
 
+/** True when the server keeps the record under another farmer than the deleted one. */
+function isUnderOtherFarmer({ entity, record, deletedWithId }: ServerCopy): boolean {
+  const { owner } = getDefinition(entity);
+  if (record === null || owner?.entity !== 'farmer') return false;
+  return (record as AnyRecord)[owner.field] !== deletedWithId;
+}
+
 /** Drops what lay under a record that the server has deleted, and clears its photos. */
 async function completeDelete(scope: WriteScope, op: SyncOp): Promise<void> {
   const { transaction } = scope;
   for (const copy of await listCopiesDeletedWith(transaction, op.entityId)) {
     await transaction.delete(syncOps).where(isOpOf(copy));
+    if (isUnderOtherFarmer(copy)) continue;
     await updateServerCopy(transaction, copy, { record: null });
     await dropVisitTransfers(scope, copy.entityId);
     deleteMediaAfterCommit(scope, getPhotoKeys(copy.record));
@@ -83,7 +92,8 @@ export async function applyOpResult(
   }
 
   await scope.transaction.delete(syncOps).where(eq(syncOps.id, op.id));
-  if (op.kind === 'delete' && result.record === null) {
+  // A conflict has a null record too, once the member no longer sees the winning version.
+  if (op.kind === 'delete' && result.status === 'accepted') {
     await completeDelete(scope, op);
   } else if (result.status === 'conflict' && op.kind !== 'patch') {
     await keepLosingVersion(scope, op);
