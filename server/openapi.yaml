@@ -1912,6 +1912,9 @@ components:
         key:
           type: string
           format: uuid
+        isDeleted:
+          type: boolean
+          description: Present when this key was stored before and has been deleted.
       required:
       - key
     MediaUploadRequest:

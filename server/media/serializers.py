@@ -25,6 +25,9 @@ class MediaUploadSerializer(serializers.Serializer[Any]):
 
 class MediaKeySerializer(serializers.Serializer[Any]):
     key = serializers.UUIDField()
+    isDeleted = serializers.BooleanField(
+        required=False, help_text="Present when this key was stored before and has been deleted."
+    )
 
 
 class MediaQuerySerializer(serializers.Serializer[Any]):

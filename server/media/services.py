@@ -30,11 +30,14 @@ class Upload:
     file: "File[Any]"
 
 
-def store_upload(member: Member, upload: Upload) -> None:
-    """Store the image once per key. Decoding and writing happen outside the clinic's lock."""
+def store_upload(member: Member, upload: Upload) -> bool:
+    """Store the image once per key. Return False if it was stored before and has been deleted.
+
+    Decoding and writing happen outside the clinic's lock.
+    """
     visit = _authorize_upload(member, upload)
     if _is_already_stored(member, upload):
-        return
+        return MediaFile.objects.filter(key=upload.key, is_deleted=False).exists()
     _check_photo_count(visit)
 
     image = encode_image(upload.file, keeps_png=upload.purpose == MediaPurpose.LOGO)
@@ -48,6 +51,7 @@ def store_upload(member: Member, upload: Upload) -> None:
         raise
     if not is_registered:
         _delete_files_of([media])
+    return True
 
 
 def delete_media(member: Member, key: UUID) -> None:

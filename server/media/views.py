@@ -33,8 +33,9 @@ class MediaUploadView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Store a visit's photo or the clinic's logo. Idempotent on `id`, which becomes the key."""
         upload = Upload(**validate_data(MediaUploadSerializer, request.data))
-        store_upload(request.user, upload)
-        return Response(MediaKeySerializer(upload).data)
+        if store_upload(request.user, upload):
+            return Response(MediaKeySerializer(upload).data)
+        return Response(MediaKeySerializer({"key": upload.key, "isDeleted": True}).data)
 
 
 class MediaView(APIView):

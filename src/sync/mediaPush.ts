@@ -9,7 +9,7 @@ import { syncOps } from '@/database/tables/syncOps';
 import type { DatabaseReader } from '@/database/types';
 
 import { countAttempt, getNextRetryDelayMs, isDue, markRejected, type QueueEntry } from './backoff';
-import { getMediaPath } from './mediaFiles';
+import { deleteMediaAfterCommit, getMediaPath } from './mediaFiles';
 import { getPhotoKeys, mergePhotoKeys } from './mediaQueue';
 import { PARENT_MISSING } from './opQueue';
 import { reconcileTransfer } from './reconcile';
@@ -45,7 +45,10 @@ async function listReadyTransfers(reader: DatabaseReader): Promise<MediaTransfer
   return rows.map((row) => row.transfer);
 }
 
-async function uploadFile(runtime: SyncRuntime, transfer: MediaTransfer): Promise<void> {
+/** A repeated upload ends as "deleted" when a colleague has removed the photo meanwhile. */
+type TransferOutcome = 'stored' | 'deleted';
+
+async function uploadFile(runtime: SyncRuntime, transfer: MediaTransfer): Promise<TransferOutcome> {
   const { context, api, signal } = runtime;
   const { files, network } = context.services;
   const { mediaKey, visitId } = transfer;
@@ -68,26 +71,37 @@ async function uploadFile(runtime: SyncRuntime, transfer: MediaTransfer): Promis
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
   });
-  validateReply(zMediaKey, reply.data);
+  return validateReply(zMediaKey, reply.data).isDeleted ? 'deleted' : 'stored';
 }
 
-async function sendTransfer(runtime: SyncRuntime, transfer: MediaTransfer): Promise<void> {
+async function sendTransfer(
+  runtime: SyncRuntime,
+  transfer: MediaTransfer,
+): Promise<TransferOutcome> {
   if (transfer.kind !== 'deletePhoto') return uploadFile(runtime, transfer);
   await runtime.api.delete(`/media/${transfer.mediaKey}`, {
     signal: runtime.signal,
     validateStatus: (status) => status === 204 || status === 404,
   });
+  return 'deleted';
 }
 
-async function completeTransfer(scope: WriteScope, transfer: MediaTransfer): Promise<void> {
+async function completeTransfer(
+  scope: WriteScope,
+  transfer: MediaTransfer,
+  outcome: TransferOutcome,
+): Promise<void> {
   const { transaction } = scope;
   await transaction.delete(mediaTransfers).where(eq(mediaTransfers.sequence, transfer.sequence));
+  if (outcome === 'deleted') deleteMediaAfterCommit(scope, [transfer.mediaKey]);
   if (transfer.visitId === null) return;
 
   const reference = { entity: 'visit', entityId: transfer.visitId } as const;
   const visit = (await findServerCopy(transaction, reference))?.record;
   if (visit) {
-    const record = { ...visit, photoKeys: mergePhotoKeys(getPhotoKeys(visit), [transfer]) };
+    const kind = outcome === 'deleted' ? 'deletePhoto' : 'uploadPhoto';
+    const photoKeys = mergePhotoKeys(getPhotoKeys(visit), [{ ...transfer, kind }]);
+    const record = { ...visit, photoKeys };
     await updateServerCopy(transaction, reference, { record });
   }
   await reconcileTransfer(scope, transfer);
@@ -124,8 +138,9 @@ export async function pushMedia(
     const transfer = transfers.find((entry) => isDue(entry, nowTime));
     if (transfer === undefined) return getNextRetryDelayMs(transfers, nowTime);
 
+    let outcome: TransferOutcome;
     try {
-      await sendTransfer(runtime, transfer);
+      outcome = await sendTransfer(runtime, transfer);
     } catch (error) {
       if (!isCountedFailure(runtime, error)) throw error;
       await runInScope(context, (scope) => failTransfer(scope, transfer, error));
@@ -133,7 +148,7 @@ export async function pushMedia(
     }
     // The mutex lets an older reply about the visit be stored first.
     await replyMutex.runExclusive(() =>
-      runInScope(context, (scope) => completeTransfer(scope, transfer)),
+      runInScope(context, (scope) => completeTransfer(scope, transfer, outcome)),
     );
     onTransferStored();
   }
