@@ -7,7 +7,7 @@ import type { SnapshotEntry } from './snapshot';
 
 /** The fields that the steps edit and the server never changes without logging. */
 const CONTENT_FIELDS: Record<EntityName, string[]> = {
-  clinic: ['address', 'upiId', 'reminderTemplate', 'logoUrl'],
+  clinic: ['address', 'upiId', 'reminderTemplate'],
   member: [],
   productType: ['name', 'active'],
   product: ['name', 'active'],
@@ -23,12 +23,13 @@ const CONTENT_FIELDS: Record<EntityName, string[]> = {
   payment: ['billId', 'amount', 'reference'],
 };
 
-export function getContentFact({ entity, record }: SnapshotEntry): string {
+export function listContentFacts({ entity, record }: SnapshotEntry): string[] {
   const values = CONTENT_FIELDS[entity].map((field) => record[field]);
   // Unsharing removes every share of the pair, so the pair identifies a share.
-  if (entity === 'farmerShare') return `share ${values.join(' ')}`;
+  if (entity === 'farmerShare') return [`share ${values.join(' ')}`];
   if (entity === 'bill') values.push((record.lines as BillLine[])[0]?.description);
-  return `${record.id} is ${entity} ${JSON.stringify(values)}`;
+  const logoFacts = record.logoUrl ? [`logo ${record.logoUrl}`] : [];
+  return [`${record.id} is ${entity} ${JSON.stringify(values)}`, ...logoFacts];
 }
 
 export function getPhotoFact(mediaKey: string): string {
@@ -51,5 +52,5 @@ export function listMarkFacts(record: AnyRecord): string[] {
 
 export function listFacts(entry: SnapshotEntry): string[] {
   const photoFacts = getPhotoKeys(entry.record).map(getPhotoFact);
-  return [getContentFact(entry), ...listMarkFacts(entry.record), ...photoFacts];
+  return [...listContentFacts(entry), ...listMarkFacts(entry.record), ...photoFacts];
 }

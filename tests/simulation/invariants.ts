@@ -6,7 +6,7 @@ import { convertRowToRecord } from '@/database/rows';
 import { convertFromApi } from '@/sync/apiFormat';
 import { getPhotoKeys } from '@/sync/mediaQueue';
 
-import { getContentFact, getDeletionFact, getPhotoFact, listFacts, listMarkFacts } from './facts';
+import { getDeletionFact, getPhotoFact, listContentFacts, listFacts, listMarkFacts } from './facts';
 import { readOutcome, type Outcome } from './outcome';
 import { createSnapshot, type Snapshot, type SnapshotEntry } from './snapshot';
 import type { World } from './world';
@@ -43,7 +43,7 @@ function listLoggedFacts({ kind, op, entity, entityId, losingVersion }: LogEntry
   if (kind !== 'losing_version' || !isEntityName(entity)) return [];
   if (op === 'delete') return [getDeletionFact(entityId)];
   const record = convertFromApi(entity, { ...losingVersion, id: entityId });
-  return [getContentFact({ entity, record })];
+  return listContentFacts({ entity, record });
 }
 
 /** Returns the facts that go with a deleted record by design. */
@@ -54,7 +54,7 @@ function listCascadedFacts({ ledger, traffic }: World, entry: SnapshotEntry): st
   return [
     ...listMarkFacts(record),
     ...uploadedKeys.map(getPhotoFact),
-    ...(isForced ? [getContentFact(entry)] : []),
+    ...(isForced ? listContentFacts(entry) : []),
   ];
 }
 
