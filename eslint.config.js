@@ -12,15 +12,27 @@ const DEVICE_IMPORTS = {
   group: ['axios', 'expo', 'expo-*', 'react-native-share', '@react-native-community/*'],
   message: 'Reach the network through src/api and the device through src/services.',
 };
-const FEATURE_IMPORTS = {
-  group: ['@/features/*'],
-  message: 'Features import the layers below them, never the reverse.',
-};
 const UI_IMPORTS = {
-  group: ['react', 'react-native', '@/components/*', '@/hooks/*', '@/session/*', '@/store/*'],
+  group: ['react', 'react-native'],
   message: 'This layer is plain TypeScript, so that it also runs in Node.',
 };
+const NAVIGATOR_IMPORTS = {
+  group: ['@/navigation/*'],
+  allowTypeImports: true,
+  message: 'A feature imports only the types of the routes.',
+};
 const PROJECT_IMPORTS = { group: ['@/*', '../*'], message: 'src/domain imports no other layer.' };
+
+/** The layers of docs/architecture.md, from the top. */
+const LAYERS = [
+  ['navigation'],
+  ['features'],
+  ['forms', 'components', 'hooks'],
+  ['session', 'store'],
+  ['documents', 'i18n', 'theme'],
+  ['sync', 'database', 'api'],
+  ['services'],
+];
 
 function restrictImports(files, patterns) {
   return {
@@ -33,6 +45,16 @@ function restrictImports(files, patterns) {
       ],
     },
   };
+}
+
+function restrictLayerImports(directory, patterns = []) {
+  const layerIndex = LAYERS.findIndex((layer) => layer.includes(directory));
+  const upperDirectories = LAYERS.slice(0, layerIndex).flat();
+  const upwardImports = {
+    group: upperDirectories.map((name) => `@/${name}`),
+    message: `src/${directory} imports no layer above it.`,
+  };
+  return restrictImports([`src/${directory}/**`], [upwardImports, ...patterns]);
 }
 
 module.exports = defineConfig([
@@ -64,11 +86,18 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['index.ts', 'src/**'], []),
-  restrictImports(['src/features/**'], [DEVICE_IMPORTS]),
-  restrictImports(
-    ['src/{components,documents,forms,hooks,i18n,services,session,store,theme}/**'],
-    [FEATURE_IMPORTS],
-  ),
-  restrictImports(['src/{api,database,sync}/**'], [FEATURE_IMPORTS, UI_IMPORTS]),
+  restrictImports(['src/features/**'], [DEVICE_IMPORTS, NAVIGATOR_IMPORTS]),
+  [
+    'forms',
+    'components',
+    'hooks',
+    'session',
+    'store',
+    'documents',
+    'i18n',
+    'theme',
+    'services',
+  ].map((directory) => restrictLayerImports(directory)),
+  ['sync', 'database', 'api'].map((directory) => restrictLayerImports(directory, [UI_IMPORTS])),
   restrictImports(['src/domain/**'], [PROJECT_IMPORTS, UI_IMPORTS]),
 ]);

@@ -3,8 +3,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, Fragment, type ReactElement } from 'react';
 
 import { App } from '@/App';
+import { DatePickerHost } from '@/components/overlays/DatePickerHost';
 import { createExpoServices } from '@/services/createExpoServices';
-import { DatePickerHost } from '@/services/DatePickerHost';
 
 // App hides the splash screen once its fonts and session are loaded.
 void preventAutoHideAsync();

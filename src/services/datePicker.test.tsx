@@ -2,10 +2,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { DatePickerHost } from '@/components/overlays/DatePickerHost';
 import '@/i18n';
 
 import { datePicker } from './datePicker';
-import { DatePickerHost } from './DatePickerHost';
 import type { DatePickerRequest } from './types';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
-
 import { getQueryId, localApi, type QueryFunction } from './localApi';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const PAGE_SIZE = 50;
 

@@ -19,7 +19,7 @@ import {
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useIsScreenFocused } from '@/store/useIsScreenFocused';
 
 type Layers = ReadonlyMap<string, ReactNode>;
 

@@ -3,11 +3,11 @@ import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Button } from '@/components';
+import { datePickerHostRef } from '@/services/datePicker';
+import type { DatePickerRequest } from '@/services/types';
 import { colors } from '@/theme/tokens';
 
-import { datePickerHostRef } from './datePicker';
-import type { DatePickerRequest } from './types';
+import { Button } from '../controls/Button';
 
 interface OpenPicker extends DatePickerRequest {
   resolve(date: Date | null): void;
