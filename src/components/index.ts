@@ -1,16 +1,10 @@
 export { ActionTile } from './controls/ActionTile';
 export { Button, FloatingButton, type Action } from './controls/Button';
 export { Chip } from './controls/Chip';
-export {
-  ChoiceChips,
-  FilterChips,
-  LanguageChips,
-  SegmentedControl,
-  type ChoiceOption,
-} from './controls/choices';
+export { ChoiceChips, FilterChips, LanguageChips, type ChoiceOption } from './controls/choices';
 export { IconButton } from './controls/IconButton';
 export { SearchField } from './controls/SearchField';
-export { CheckboxRow, SwitchRow } from './controls/ToggleRow';
+export { SwitchRow } from './controls/SwitchRow';
 export { Touchable } from './controls/Touchable';
 export { Avatar } from './display/Avatar';
 export { Banner } from './display/Banner';
@@ -25,7 +19,7 @@ export { Text } from './display/Text';
 export { Divider, ValueRow } from './display/ValueRow';
 export { ChoiceField } from './form/ChoiceField';
 export { CodeField } from './form/CodeField';
-export { DateField, DateTimeField, usePickDate } from './form/dateFields';
+export { DateField, DateTimeField } from './form/dateFields';
 export { DateRangeSheet } from './form/DateRangeSheet';
 export { ErrorText, FieldFrame } from './form/FieldFrame';
 export { FieldGroup } from './form/FieldGroup';
@@ -36,7 +30,6 @@ export { TextField } from './form/TextField';
 export { useField } from './form/useField';
 export { Illustration } from './illustrations/Illustration';
 export { OrchardScene } from './illustrations/OrchardScene';
-export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { PagedList, type PagedQuery } from './layout/PagedList';
 export { Screen, StackScreen, TabScreen } from './layout/screens';

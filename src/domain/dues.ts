@@ -57,7 +57,7 @@ export function countOverdueDays(
   return isBillOverdue(bill, today) ? countDaysBetween(bill.dueDate, today) : 0;
 }
 
-export function getAgeBucket(overdueDayCount: number): AgeBucket {
+function getAgeBucket(overdueDayCount: number): AgeBucket {
   if (overdueDayCount <= 0) return 'notDue';
   if (overdueDayCount <= 30) return 'days1To30';
   if (overdueDayCount <= 60) return 'days31To60';

@@ -18,5 +18,4 @@ export const QUANTITY_DECIMAL_PLACES = 3;
 
 export const MAX_OPS_PER_REQUEST = 200;
 export const MAX_REQUEST_BYTES = 2_000_000;
-export const MAX_CHANGES_PER_PAGE = 2_000;
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;

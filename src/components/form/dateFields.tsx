@@ -21,7 +21,7 @@ interface DateLimits {
 type PickDate = (date?: CalendarDate | null, limits?: DateLimits) => Promise<CalendarDate | null>;
 
 /** Returns a function that opens the date picker on `date`, or on today. Null means cancelled. */
-export function usePickDate(): PickDate {
+function usePickDate(): PickDate {
   const { datePicker } = useServices();
   const today = useToday();
   return async (date, { minimumDate, maximumDate } = {}) => {
