@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeField, FormScreen, TextField } from '@/components';
+import { CodeField, FormScreen } from '@/components';
 import { SubmitButton } from '@/forms/SubmitButton';
 
+import { EmailField } from './EmailField';
 import { FormIntro } from './FormIntro';
 import { NewPasswordField } from './NewPasswordField';
 import { acceptInvitation } from './requests';
@@ -25,13 +26,7 @@ export function AcceptInvitationScreen(): ReactElement {
         heading={t('auth.invitation.heading')}
         message={t('auth.invitation.message')}
       />
-      <TextField
-        control={control}
-        name="email"
-        kind="email"
-        icon="email-outline"
-        label={t('auth.email')}
-      />
+      <EmailField control={control} name="email" />
       <CodeField
         control={control}
         name="code"

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, TextField } from '@/components';
+import { FormScreen } from '@/components';
 import { setRequestError } from '@/forms/requestErrors';
 import { SubmitButton } from '@/forms/SubmitButton';
 import type { AuthScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/context';
 
+import { EmailField } from './EmailField';
 import { FormIntro } from './FormIntro';
 import { requestResetCode } from './requests';
 import { forgotPasswordSchema } from './schemas';
@@ -44,13 +45,7 @@ export function ForgotPasswordScreen({
         heading={t('auth.forgot.heading')}
         message={t('auth.forgot.message')}
       />
-      <TextField
-        control={control}
-        name="email"
-        kind="email"
-        icon="email-outline"
-        label={t('auth.email')}
-      />
+      <EmailField control={control} name="email" />
     </FormScreen>
   );
 }

@@ -21,6 +21,7 @@ import type { AuthScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/context';
 import { useSessionController, useSessionState } from '@/session/hooks';
 
+import { EmailField } from './EmailField';
 import { requestSignIn } from './requests';
 import { signInSchema } from './schemas';
 
@@ -63,13 +64,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         {expiredEmail === undefined ? null : (
           <Banner tone="warning" message={t('auth.sessionExpired')} />
         )}
-        <TextField
-          control={control}
-          name="email"
-          kind="email"
-          icon="email-outline"
-          label={t('auth.email')}
-        />
+        <EmailField control={control} name="email" />
         <TextField
           control={control}
           name="password"
