@@ -66,10 +66,12 @@ def load_push_operation(entity):
 
 def link_to_stored_records(payload, record):
     """Replace the generated references, which would end each op at parent_missing."""
-    linked_payload = {**payload, **{key: record[key] for key in record if key.endswith("Id")}}
-    for line in payload.get("lines", []) if "lines" in record else []:
-        if "variantId" in record["lines"][0]:
-            line["variantId"] = record["lines"][0]["variantId"]
+    references = {key: record[key] for key in record if key.endswith("Id") and key != "upiId"}
+    linked_payload = {**payload, **references}
+    stored_line = record.get("lines", [{}])[0]
+    if "variantId" in stored_line and "lines" in payload:
+        variant_id = stored_line["variantId"]
+        linked_payload["lines"] = [{**line, "variantId": variant_id} for line in payload["lines"]]
     return linked_payload
 
 
