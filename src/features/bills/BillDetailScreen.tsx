@@ -73,7 +73,11 @@ function LoadedBill({
               />
             )}
           </View>
-          <ShareAlternatives phone={farmer.phone} onShareAnotherWay={pdf.shareAnotherWay} />
+          <ShareAlternatives
+            className="-mb-2"
+            phone={farmer.phone}
+            onShareAnotherWay={pdf.shareAnotherWay}
+          />
         </View>
         <BillNotices {...detail} />
         <BillLinesCard bill={bill} />

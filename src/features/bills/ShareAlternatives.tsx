@@ -9,6 +9,8 @@ import { useContactActions } from '@/hooks/useContactActions';
 interface ShareAlternativesProps {
   phone: string;
   onShareAnotherWay: () => Promise<void>;
+  /** Margins only. */
+  className: string;
 }
 
 /**
@@ -18,12 +20,13 @@ interface ShareAlternativesProps {
 export function ShareAlternatives({
   phone,
   onShareAnotherWay,
+  className,
 }: ShareAlternativesProps): ReactElement | null {
   const { t } = useTranslation();
   const { openChat } = useContactActions(phone);
   if (phone === '') return null;
   return (
-    <View className="-my-2 flex-row justify-evenly gap-2.5">
+    <View className={`flex-row justify-evenly gap-2.5 ${className}`}>
       <Button
         variant="link"
         className="shrink"

@@ -40,8 +40,12 @@ function LoadedReceipt({
       footer={
         payment && (
           <View className="flex-1">
+            <ShareAlternatives
+              className="-mt-3"
+              phone={farmer.phone}
+              onShareAnotherWay={pdf.shareAnotherWay}
+            />
             <Button icon="whatsapp" label={t('collections.receipt.share')} onPress={pdf.sharePdf} />
-            <ShareAlternatives phone={farmer.phone} onShareAnotherWay={pdf.shareAnotherWay} />
           </View>
         )
       }

@@ -78,8 +78,12 @@ function LoadedStatement(props: LoadedStatementProps): ReactElement {
       title={title}
       footer={
         <View className="flex-1">
+          <ShareAlternatives
+            className="-mt-3"
+            phone={farmer.phone}
+            onShareAnotherWay={pdf.shareAnotherWay}
+          />
           <Button icon="whatsapp" label={t('collections.statement.share')} onPress={pdf.sharePdf} />
-          <ShareAlternatives phone={farmer.phone} onShareAnotherWay={pdf.shareAnotherWay} />
         </View>
       }
     >
