@@ -29,7 +29,8 @@ DATABASES["default"]["ENGINE"] = "common.postgresql"
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 10,
+    # In a burst, requests queue for a connection. The app waits 30 s for a reply.
+    "timeout": 25,
     # Caps the reconnection backoff, which otherwise delays recovery by minutes after an outage.
     "reconnect_timeout": 10,
 }
