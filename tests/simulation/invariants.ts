@@ -122,7 +122,7 @@ async function expectReadablePhotos({ phones: [admin] }: World, clinic: Snapshot
   }
 }
 
-/** Call after the network has healed. */
+/** Call after restoreNetwork. */
 export async function expectInvariants(world: World): Promise<void> {
   const [adminPhone, ...otherPhones] = world.phones;
   const adminOutcome = await readOutcome(adminPhone);

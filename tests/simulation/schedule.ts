@@ -12,7 +12,7 @@ import { VISIT_STEPS } from './steps/visitSteps';
 import type { World } from './world';
 
 const STEP_COUNT = 32;
-const MAX_HEALING_ROUND_COUNT = 12;
+const MAX_SYNC_ROUND_COUNT = 12;
 
 const DEFINITIONS = {
   ...FARMER_STEPS,
@@ -67,14 +67,14 @@ async function discardProblems(world: World, phone: SimulatedPhone): Promise<num
  * Ends every fault and syncs all phones at once until nothing changes. Work that Sync status
  * shows as rejected is accounted for, and is discarded so that each phone must equal the server.
  */
-export async function healNetwork(world: World): Promise<void> {
+export async function restoreNetwork(world: World): Promise<void> {
   const { phones, traffic } = world;
   for (const { link, device } of phones) {
     link.clearFaults();
     device.killAfterBoundaries(Infinity);
   }
 
-  for (let round = 0; round < MAX_HEALING_ROUND_COUNT; round++) {
+  for (let round = 0; round < MAX_SYNC_ROUND_COUNT; round++) {
     const initialWriteCount = traffic.writeCount;
     await Promise.all(phones.map((phone) => phone.run(() => phone.sync())));
     await traffic.waitForReplies();
@@ -84,5 +84,5 @@ export async function healNetwork(world: World): Promise<void> {
     for (const phone of phones) problemCount += await discardProblems(world, phone);
     if (problemCount === 0 && traffic.writeCount === initialWriteCount) return;
   }
-  throw new Error(`The phones still write after ${MAX_HEALING_ROUND_COUNT} rounds.`);
+  throw new Error(`The phones still write after ${MAX_SYNC_ROUND_COUNT} rounds.`);
 }

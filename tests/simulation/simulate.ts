@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { runCleanups } from '../support/cleanup';
 import { expectInvariants } from './invariants';
-import { healNetwork, runSchedule, scheduleArbitrary } from './schedule';
+import { restoreNetwork, runSchedule, scheduleArbitrary } from './schedule';
 import { createWorld } from './world';
 
 /**
@@ -15,7 +15,7 @@ export async function simulateSeed(seed: number, shrinksFailure = false): Promis
     .asyncProperty(scheduleArbitrary, async (steps) => {
       const world = await createWorld();
       await runSchedule(world, steps);
-      await healNetwork(world);
+      await restoreNetwork(world);
       await expectInvariants(world);
       events = world.traffic.events;
     })
