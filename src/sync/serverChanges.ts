@@ -13,6 +13,9 @@ import { reconcileRecord, removeRows } from './reconcile';
 import type { WriteScope } from './scope';
 import { updateServerCopy } from './serverCopies';
 
+/** Payments come first, so that a new bill is stored with its balance and need not be updated. */
+const APPLY_ORDER = new Set<EntityName>(['payment', ...ENTITY_NAMES]);
+
 export interface ServerChange extends RecordReference {
   /** Null when the record is deleted or no longer visible. */
   record: AnyRecord | null;
@@ -87,7 +90,7 @@ export async function applyServerChanges(
   scope: WriteScope,
   changes: readonly ServerChange[],
 ): Promise<void> {
-  for (const entity of ENTITY_NAMES) {
+  for (const entity of APPLY_ORDER) {
     const entityChanges = changes.filter((change) => change.entity === entity);
     const removedIds = entityChanges
       .filter(({ record }) => !record)
