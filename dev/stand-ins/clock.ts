@@ -7,7 +7,8 @@ import { onExit } from './appProcess';
 interface Timer {
   callback: () => void;
   dueTime: number;
-  timeout?: NodeJS.Timeout;
+  /** React Native's types, which declare a number, can take precedence over Node's. */
+  timeout?: NodeJS.Timeout | number;
 }
 
 /** Follows real time until frozen. Timers fire when real time or `advance` reaches them. */
