@@ -93,6 +93,13 @@ class InstantField(serializers.DateTimeField):
         return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def check_date_range(start_date: date, end_date: date) -> None:
+    if end_date < start_date:
+        raise serializers.ValidationError(
+            {"endDate": "endDate is before startDate."}, code=ErrorCode.INVALID_DATE_RANGE
+        )
+
+
 def truncate_to_milliseconds(instant: datetime) -> datetime:
     return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
 

@@ -9,6 +9,7 @@ from common.fields import (
     NameField,
     QuantityField,
     TextField,
+    check_date_range,
 )
 from common.records import RecordSerializer, ValidatedData
 from farmers.models import AnchorType, ConsultancyStatus, CycleStatus, Language
@@ -70,8 +71,5 @@ class ConsultancySerializer(FarmerRecordSerializer):
     notes = TextField(required=False)
 
     def validate(self, attrs: ValidatedData) -> ValidatedData:
-        if attrs["end_date"] < attrs["start_date"]:
-            raise serializers.ValidationError(
-                {"endDate": "endDate is before startDate."}, code=ErrorCode.INVALID_DATE_RANGE
-            )
+        check_date_range(attrs["start_date"], attrs["end_date"])
         return attrs

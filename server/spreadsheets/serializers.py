@@ -4,8 +4,7 @@ from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
 from rest_framework import serializers
 
-from common.error_codes import ErrorCode
-from common.fields import CalendarDateField
+from common.fields import CalendarDateField, check_date_range
 from common.records import JsonObject, ValidatedData
 from farmers.models import Language
 from spreadsheets.importing.fields import ImportSchema
@@ -38,10 +37,7 @@ class ExportQuerySerializer(LocaleSerializer):
     endDate = CalendarDateField(source="end_date", help_text="Inclusive.")
 
     def validate(self, attrs: ValidatedData) -> ValidatedData:
-        if attrs["end_date"] < attrs["start_date"]:
-            raise serializers.ValidationError(
-                {"endDate": "endDate is before startDate."}, code=ErrorCode.INVALID_DATE_RANGE
-            )
+        check_date_range(attrs["start_date"], attrs["end_date"])
         return attrs
 
 
