@@ -37,6 +37,7 @@ export { ScrollContent } from './layout/ScrollContent';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { useConfirm } from './overlays/confirmContext';
+export { MenuButton } from './overlays/MenuButton';
 export { PickerSheet, type PickerOption } from './overlays/PickerSheet';
 export { useToast } from './overlays/toastContext';
 export { UiProvider } from './overlays/UiProvider';

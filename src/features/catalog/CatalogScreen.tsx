@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  ActionSheet,
   EmptyState,
   FloatingButton,
-  IconButton,
+  MenuButton,
   PagedList,
   SearchField,
   Skeleton,
@@ -40,7 +39,6 @@ export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>)
   const isFirstSync = useIsFirstSyncRunning();
   const { rows, searchText, setSearchText, setExpanded } = useCatalogTree();
   const { data: types = [] } = useLocalQuery(listProductTypes);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [menuRow, setMenuRow] = useState<CatalogRow | null>(null);
   const [editedItem, setEditedItem] = useState<EditedItem | null>(null);
   const hasItems = types.length > 0;
@@ -90,10 +88,12 @@ export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>)
       title={t('catalog.title')}
       headerRight={
         isAdmin && (
-          <IconButton
-            icon="dots-vertical"
-            accessibilityLabel={t('common.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
+          <MenuButton
+            title={t('catalog.title')}
+            actions={[
+              { label: t('catalog.add.productType'), icon: 'shape-plus-outline', onPress: addType },
+              { ...importAction, icon: 'tray-arrow-down' },
+            ]}
           />
         )
       }
@@ -125,15 +125,6 @@ export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>)
         hasFloatingButton={isAdmin}
       />
       {isAdmin && hasItems && <FloatingButton {...addProductAction} />}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={t('catalog.title')}
-        actions={[
-          { label: t('catalog.add.productType'), icon: 'shape-plus-outline', onPress: addType },
-          { ...importAction, icon: 'tray-arrow-down' },
-        ]}
-      />
       {menuRow && (
         <ItemMenu
           row={menuRow}

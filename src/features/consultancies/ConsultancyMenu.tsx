@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, type IconName } from '@/components';
+import { MenuButton, type IconName } from '@/components';
 import type { Consultancy, ConsultancyStatus } from '@/domain/records';
 
 import { useStatusChange, type TargetStatus } from './useStatusChange';
@@ -25,38 +25,28 @@ export function ConsultancyMenu({ consultancy }: { consultancy: Consultancy }): 
   const navigation = useNavigation();
   const { id: consultancyId, farmerId } = consultancy;
   const changeStatus = useStatusChange(consultancyId);
-  const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        accessibilityLabel={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('consultancies.title')}
-        actions={[
-          {
-            label: t('consultancies.edit'),
-            icon: 'pencil-outline',
-            onPress: () => navigation.navigate('ConsultancyForm', { consultancyId }),
-          },
-          consultancy.status !== 'cancelled' && {
-            label: t('farmers.detail.newBill'),
-            icon: 'file-plus-outline',
-            onPress: () => navigation.navigate('BillForm', { farmerId, consultancyId }),
-          },
-          ...NEXT_STATUSES[consultancy.status].map((status) => ({
-            label: t(`consultancies.setStatus.${status}`),
-            icon: STATUS_ICONS[status],
-            isDestructive: status === 'cancelled',
-            onPress: () => changeStatus(status),
-          })),
-        ]}
-      />
-    </>
+    <MenuButton
+      title={t('consultancies.title')}
+      actions={[
+        {
+          label: t('consultancies.edit'),
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('ConsultancyForm', { consultancyId }),
+        },
+        consultancy.status !== 'cancelled' && {
+          label: t('farmers.detail.newBill'),
+          icon: 'file-plus-outline',
+          onPress: () => navigation.navigate('BillForm', { farmerId, consultancyId }),
+        },
+        ...NEXT_STATUSES[consultancy.status].map((status) => ({
+          label: t(`consultancies.setStatus.${status}`),
+          icon: STATUS_ICONS[status],
+          isDestructive: status === 'cancelled',
+          onPress: () => changeStatus(status),
+        })),
+      ]}
+    />
   );
 }

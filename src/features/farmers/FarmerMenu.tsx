@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton } from '@/components';
+import { MenuButton } from '@/components';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import type { Farmer } from '@/domain/records';
 import { useCurrentMember } from '@/session/hooks';
@@ -16,19 +16,12 @@ export function FarmerMenu({ farmer }: { farmer: Farmer }): ReactElement {
   const navigation = useNavigation();
   const canManage = canManageFarmer(useCurrentMember(), farmer);
   const { archiveFarmer, restoreFarmer, requestDeletion } = useFarmerActions(farmer);
-  const [openSheet, setOpenSheet] = useState<'actions' | 'sharing' | null>(null);
+  const [isSharingOpen, setIsSharingOpen] = useState(false);
   const farmerId = farmer.id;
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        accessibilityLabel={t('common.moreActions')}
-        onPress={() => setOpenSheet('actions')}
-      />
-      <ActionSheet
-        isOpen={openSheet === 'actions'}
-        onClose={() => setOpenSheet(null)}
+      <MenuButton
         title={getFarmerDisplayName(farmer)}
         actions={[
           {
@@ -54,7 +47,7 @@ export function FarmerMenu({ farmer }: { farmer: Farmer }): ReactElement {
           canManage && {
             label: t('farmers.sharing.title'),
             icon: 'account-multiple-plus-outline',
-            onPress: () => setOpenSheet('sharing'),
+            onPress: () => setIsSharingOpen(true),
           },
           farmer.archived
             ? {
@@ -75,8 +68,8 @@ export function FarmerMenu({ farmer }: { farmer: Farmer }): ReactElement {
           },
         ]}
       />
-      {openSheet === 'sharing' && canManage && (
-        <ShareFarmerSheet farmer={farmer} onClose={() => setOpenSheet(null)} />
+      {isSharingOpen && canManage && (
+        <ShareFarmerSheet farmer={farmer} onClose={() => setIsSharingOpen(false)} />
       )}
     </>
   );

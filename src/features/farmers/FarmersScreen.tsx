@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  ActionSheet,
   EmptyState,
   FilterChips,
   FloatingButton,
-  IconButton,
+  MenuButton,
   PagedList,
   SearchField,
   Skeleton,
@@ -29,7 +28,6 @@ export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactE
   const isFirstSync = useIsFirstSyncRunning();
   const [searchText, setSearchText] = useState('');
   const [isArchived, setIsArchived] = useState(false);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const farmers = usePagedQuery(listFarmers, { searchText, isArchived });
   const { data: counts } = useLocalQuery(countFarmers, { searchText }, { keepsPreviousData: true });
   const { data: hasFarmers } = useLocalQuery(hasAnyFarmer);
@@ -76,10 +74,16 @@ export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactE
       title={t('farmers.title')}
       headerRight={
         hasFarmers && (
-          <IconButton
-            icon="dots-vertical"
-            accessibilityLabel={t('common.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
+          <MenuButton
+            title={t('farmers.title')}
+            actions={[
+              isAdmin && { ...importAction, icon: 'tray-arrow-down' },
+              {
+                label: t('farmers.export'),
+                icon: 'tray-arrow-up',
+                onPress: () => navigation.navigate('Export'),
+              },
+            ]}
           />
         )
       }
@@ -113,19 +117,6 @@ export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactE
         hasFloatingButton
       />
       {hasFarmers && <FloatingButton {...newFarmerAction} />}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={t('farmers.title')}
-        actions={[
-          isAdmin && { ...importAction, icon: 'tray-arrow-down' },
-          {
-            label: t('farmers.export'),
-            icon: 'tray-arrow-up',
-            onPress: () => navigation.navigate('Export'),
-          },
-        ]}
-      />
     </TabScreen>
   );
 }

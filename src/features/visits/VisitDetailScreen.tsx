@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, Button, IconButton, QueryState, StackScreen } from '@/components';
+import { Button, MenuButton, QueryState, StackScreen } from '@/components';
 import { getScheduleRange } from '@/domain/schedule';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -13,7 +13,6 @@ import { getVisitDetail, type VisitDetail } from './detailQueries';
 function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
   const { t } = useTranslation();
   const actions = useVisitActions(detail);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { visit, farmer } = detail;
   const isPlanned = visit.status === 'planned';
   const secondaryAction = isPlanned ? actions.markDone : actions.edit;
@@ -24,10 +23,17 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
     <StackScreen
       title={t('visits.title')}
       headerRight={
-        <IconButton
-          icon="dots-vertical"
-          accessibilityLabel={t('common.moreActions')}
-          onPress={() => setIsMenuOpen(true)}
+        <MenuButton
+          title={t('visits.title')}
+          actions={[
+            isPlanned && actions.edit,
+            isPlanned && actions.sharePdf,
+            isPlanned && Boolean(farmer?.phone) && actions.shareAnotherWay,
+            actions.planNext,
+            canSaveAsTemplate && actions.saveAsTemplate,
+            visit.status !== 'cancelled' && actions.cancel,
+            actions.delete,
+          ]}
         />
       }
       footer={
@@ -43,20 +49,6 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
       }
     >
       <VisitContent detail={detail} actions={actions} />
-      <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={t('visits.title')}
-        actions={[
-          isPlanned && actions.edit,
-          isPlanned && actions.sharePdf,
-          isPlanned && Boolean(farmer?.phone) && actions.shareAnotherWay,
-          actions.planNext,
-          canSaveAsTemplate && actions.saveAsTemplate,
-          visit.status !== 'cancelled' && actions.cancel,
-          actions.delete,
-        ]}
-      />
     </StackScreen>
   );
 }

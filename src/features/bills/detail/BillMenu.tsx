@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '@/components';
+import { MenuButton, useConfirm, useToast } from '@/components';
 import { getBillCancelError, getBillEditError } from '@/domain/bills';
 import type { Bill, Farmer } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberContext } from '@/session/hooks';
 
 import { cancelBill } from '../commands';
-import { MenuButton } from '../MenuButton';
 
 interface BillMenuProps {
   bill: Bill;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconBadge, SyncTag, Tag, Text, useConfirm, useToast } from '@/components';
+import { IconBadge, MenuButton, SyncTag, Tag, Text, useConfirm, useToast } from '@/components';
 import { getBillBalance } from '@/domain/bills';
 import type { Bill } from '@/domain/records';
 import { joinParts } from '@/domain/text';
@@ -13,7 +13,6 @@ import { useCurrentMember, useMemberContext } from '@/session/hooks';
 
 import { canRemovePayment, removePayment } from '../commands';
 import type { PaymentEntry } from '../detailQueries';
-import { MenuButton } from '../MenuButton';
 
 const METHOD_ICONS = {
   cash: 'cash',

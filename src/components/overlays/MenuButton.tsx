@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, type SheetAction } from '@/components';
+import { IconButton } from '../controls/IconButton';
+import { ActionSheet, type SheetAction } from './ActionSheet';
 
 interface MenuButtonProps {
   title: string;
