@@ -1,9 +1,11 @@
 """Who sees which farmer. Every read and write under a farmer goes through these rules."""
 
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
+from django.db.models.expressions import RawSQL
 
 from accounts.models import Member
 from farmers.models import Farmer, FarmerActivity, FarmerShare
@@ -16,12 +18,18 @@ def select_assigned_farmer_ids(member_id: UUID) -> QuerySet[Farmer, Any]:
     return created.union(shared, all=True)
 
 
+@lru_cache(maxsize=4096)
+def _compile_assigned_farmer_ids(member_id: UUID) -> RawSQL:
+    """Cache the subquery's SQL, never its result. A page of changes uses it up to 21 times."""
+    return RawSQL(*select_assigned_farmer_ids(member_id).query.sql_with_params())  # noqa: S611
+
+
 def build_visibility_filter(member: Member, farmer_id_field: str = "farmer_id") -> Q:
     """Match the rows of the member's clinic whose `farmer_id_field` is a farmer that they see."""
     in_clinic = Q(clinic_id=member.clinic_id)
     if member.is_admin:
         return in_clinic
-    return in_clinic & Q(**{f"{farmer_id_field}__in": select_assigned_farmer_ids(member.id)})
+    return in_clinic & Q(**{f"{farmer_id_field}__in": _compile_assigned_farmer_ids(member.id)})
 
 
 def select_visible_farmers(member: Member) -> QuerySet[Farmer]:

@@ -1,10 +1,12 @@
-"""GET /sync/changes: the records that a member sees, in the order of their versions."""
+"""GET /sync/changes: the records that a member sees, in pages that follow their versions."""
 
 import json
+from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from typing import Any, NamedTuple
 
-from django.db.models import QuerySet, TextField, Value
+from django.db.models import F, QuerySet, TextField, Value
 from django.db.models.functions import Cast
 from rest_framework import status
 
@@ -12,6 +14,7 @@ from accounts.models import Member
 from clinics.models import Clinic
 from common.error_codes import ErrorCode
 from common.errors import ApiError
+from farmers.models import FarmerRecord
 from sync.cursors import Cursor
 from sync.registry import HANDLERS
 from sync.sources import REMOVALS, Sources, select_changed_sources
@@ -23,6 +26,8 @@ class Change(NamedTuple):
     entity_id: str
     # PostgreSQL's own text. Decoding and encoding it again would double the time of a page.
     record_json: str
+    # The farmer that the record is under, or empty.
+    farmer_id: str = ""
 
     def to_json(self) -> str:
         return (
@@ -122,13 +127,24 @@ def _read_changes(sources: Sources) -> list[Change]:
 
     # A record that was unshared and shared again appears once, in its latest state.
     latest_changes = {(change.entity, change.entity_id): change for change in sorted(changes)}
-    return list(latest_changes.values())
+    return _group_changes(latest_changes.values())
+
+
+def _group_changes(changes: Iterable[Change]) -> list[Change]:
+    """Put the changes of one entity and farmer side by side, where gzip finds what they share."""
+    groups: dict[str, dict[str, list[Change]]] = defaultdict(lambda: defaultdict(list))
+    for change in changes:
+        groups[change.entity][change.farmer_id].append(change)
+    return [
+        change for by_farmer in groups.values() for group in by_farmer.values() for change in group
+    ]
 
 
 def _read_records(entity: str, rows: QuerySet[Any]) -> list[Change]:
-    record_json = Cast(HANDLERS[entity].record_expression, TextField())
-    values = rows.values_list("version", Cast("id", TextField()), record_json)
-    return [Change(version, entity, entity_id, record) for version, entity_id, record in values]
+    handler = HANDLERS[entity]
+    farmer_id = F("farmer_id") if issubclass(handler.model, FarmerRecord) else Value("")
+    texts = (Cast(value, TextField()) for value in ("id", handler.record_expression, farmer_id))
+    return [Change(version, entity, *row) for version, *row in rows.values_list("version", *texts)]
 
 
 def _read_removals(removals: QuerySet[Any]) -> list[Change]:

@@ -44,6 +44,18 @@ def test_pages_of_a_single_entity_hold_the_limit(phone):
     assert [(len(page["changes"]), page["remainingCount"]) for page in pages] == [(2, 1), (1, 0)]
 
 
+def test_page_keeps_the_records_of_an_entity_and_farmer_together(phone):
+    first_id, second_id = create_farmers(phone, 2)
+    phone.pull()
+    phone.push_all(
+        [build_op("visit", build_visit(each)) for each in (first_id, second_id, first_id)]
+    )
+
+    farmer_ids = [change["record"]["farmerId"] for change in phone.pull()]
+
+    assert farmer_ids == [first_id, first_id, second_id]
+
+
 def test_record_edited_between_pages_arrives_in_its_new_state(phone, farmer):
     create_farmers(phone, 3)
     phone.pull_page(limit=3)
