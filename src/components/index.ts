@@ -43,4 +43,5 @@ export { useToast } from './overlays/toastContext';
 export { UiProvider } from './overlays/UiProvider';
 export { EmptyState } from './states/EmptyState';
 export { QueryState } from './states/QueryState';
+export { ScreenLoader } from './states/ScreenLoader';
 export { Skeleton } from './states/Skeleton';

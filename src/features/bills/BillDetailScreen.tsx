@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, QueryState, ScrollContent, SectionHeader, StackScreen, Text } from '@/components';
+import {
+  Button,
+  ScreenLoader,
+  ScrollContent,
+  SectionHeader,
+  StackScreen,
+  Text,
+} from '@/components';
 import { getBillBalance } from '@/domain/bills';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useMemberContext, useSyncEngine } from '@/session/hooks';
@@ -111,10 +118,9 @@ function LoadedBill({
 export function BillDetailScreen(props: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useLocalQuery(getBillDetail, { billId: props.route.params.billId });
-  if (query.data && !query.isError) return <LoadedBill {...props} detail={query.data} />;
   return (
-    <StackScreen title={t('bills.bill')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </StackScreen>
+    <ScreenLoader title={t('bills.bill')} query={query}>
+      {(detail) => <LoadedBill {...props} detail={detail} />}
+    </ScreenLoader>
   );
 }

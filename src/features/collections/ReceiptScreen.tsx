@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, QueryState, ScrollContent, StackScreen, Tag } from '@/components';
+import { Banner, Button, ScreenLoader, ScrollContent, StackScreen, Tag } from '@/components';
 import { createReceiptNumber } from '@/domain/billNumbers';
 import { getBillBalance } from '@/domain/bills';
 import { getFarmerDisplayName } from '@/domain/farmers';
@@ -101,10 +101,9 @@ function LoadedReceipt({
 export function ReceiptScreen(props: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useLocalQuery(getReceipt, props.route.params);
-  if (query.data && !query.isError) return <LoadedReceipt {...props} receipt={query.data} />;
   return (
-    <StackScreen title={t('collections.receipt.name')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </StackScreen>
+    <ScreenLoader title={t('collections.receipt.name')} query={query}>
+      {(receipt) => <LoadedReceipt {...props} receipt={receipt} />}
+    </ScreenLoader>
   );
 }

@@ -11,7 +11,7 @@ import {
   Divider,
   EmptyState,
   PagedList,
-  QueryState,
+  ScreenLoader,
   StackScreen,
   Text,
   ValueRow,
@@ -144,12 +144,9 @@ export function StatementScreen({ route }: RootScreenProps<'Statement'>): ReactE
   const [range, setRange] = useState(() => ({ ...getFinancialYearRange(today), endDate: today }));
   const args = { farmerId: route.params.farmerId, range };
   const query = useLocalQuery(getFarmerStatement, args, { keepsPreviousData: true });
-  if (query.data && !query.isError) {
-    return <LoadedStatement {...query.data} onRangeChange={setRange} />;
-  }
   return (
-    <StackScreen title={t('collections.statement.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </StackScreen>
+    <ScreenLoader title={t('collections.statement.title')} query={query}>
+      {(farmerStatement) => <LoadedStatement {...farmerStatement} onRangeChange={setRange} />}
+    </ScreenLoader>
   );
 }

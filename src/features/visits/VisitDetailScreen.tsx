@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, MenuButton, QueryState, StackScreen } from '@/components';
+import { Button, MenuButton, ScreenLoader, StackScreen } from '@/components';
 import { getScheduleRange } from '@/domain/schedule';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -56,10 +56,9 @@ function LoadedVisitDetail({ detail }: { detail: VisitDetail }): ReactElement {
 export function VisitDetailScreen({ route }: RootScreenProps<'VisitDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useLocalQuery(getVisitDetail, { visitId: route.params.visitId });
-  if (query.data && !query.isError) return <LoadedVisitDetail detail={query.data} />;
   return (
-    <StackScreen title={t('visits.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </StackScreen>
+    <ScreenLoader title={t('visits.title')} query={query}>
+      {(detail) => <LoadedVisitDetail detail={detail} />}
+    </ScreenLoader>
   );
 }
