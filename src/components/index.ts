@@ -41,6 +41,7 @@ export { MenuButton } from './overlays/MenuButton';
 export { PickerSheet, type PickerOption } from './overlays/PickerSheet';
 export { useToast } from './overlays/toastContext';
 export { UiProvider } from './overlays/UiProvider';
+export { useNotice } from './overlays/useNotice';
 export { EmptyState } from './states/EmptyState';
 export { QueryState } from './states/QueryState';
 export { ScreenLoader } from './states/ScreenLoader';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, FormScreen, ListRow, useConfirm, useToast } from '@/components';
+import { Avatar, Button, FormScreen, ListRow, useConfirm, useNotice, useToast } from '@/components';
 import type { MemberContext } from '@/database/types';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
@@ -34,6 +34,7 @@ function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
   const context = useMemberContext();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const showNotice = useNotice();
   const showToast = useToast();
   const today = useToday();
   const { farmer, editedCycle, latestCycle } = source;
@@ -60,11 +61,9 @@ function CycleForm({ title, source, isRemoved }: CycleFormProps): ReactElement {
     const { conflicts } = await checkUpcomingLines(context, { cycle, today });
     if (conflicts.length === 0) return;
     const products = [...new Set(conflicts.map((conflict) => conflict.variantName))].join(', ');
-    await confirm({
+    await showNotice({
       title: t('seasons.preHarvest.inside', { count: conflicts.length }),
       message: t('seasons.preHarvest.review', { products }),
-      confirmLabel: t('common.ok'),
-      cancelLabel: null,
     });
   }
 

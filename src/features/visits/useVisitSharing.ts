@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
-import { useConfirm, useToast } from '@/components';
+import { useNotice, useToast } from '@/components';
 import { useApi, useMemberContext } from '@/session/hooks';
 
 import type { VisitDetail } from './detailQueries';
@@ -18,18 +18,16 @@ export function useVisitSharing(): VisitSharing {
   const { t } = useTranslation();
   const context = useMemberContext();
   const api = useApi();
-  const confirm = useConfirm();
+  const showNotice = useNotice();
   const showToast = useToast();
 
   async function sharePdf(args: ShareVisitArgs): Promise<void> {
     try {
       const result = await shareVisitPdf(context, args);
       if (result === 'whatsApp' || result === 'shareSheet') return;
-      await confirm({
+      await showNotice({
         title: t('visits.share.notReady'),
         message: t(`visits.share.${result}`),
-        confirmLabel: t('common.ok'),
-        cancelLabel: null,
       });
     } catch (error) {
       console.error('shareVisitPdf failed', error);

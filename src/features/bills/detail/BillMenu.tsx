@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton, useConfirm, useToast } from '@/components';
+import { MenuButton, useConfirm, useNotice, useToast } from '@/components';
 import { getBillCancelError, getBillEditError } from '@/domain/bills';
 import type { Bill, Farmer } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,18 +22,15 @@ export function BillMenu({ bill, farmer }: BillMenuProps): ReactElement {
   const context = useMemberContext();
   const format = useFormat();
   const confirm = useConfirm();
+  const showNotice = useNotice();
   const showToast = useToast();
   const { id: billId, consultancyId } = bill;
   const isCancelled = bill.status === 'cancelled';
 
-  function showRefusal(title: string, message: string): Promise<unknown> {
-    return confirm({ title, message, confirmLabel: t('common.ok'), cancelLabel: null });
-  }
-
   async function openForm(): Promise<void> {
     const error = getBillEditError(bill);
     if (error === null) navigation.navigate('BillForm', { billId });
-    else await showRefusal(t('bills.edit'), t(`bills.errors.${error}`));
+    else await showNotice({ title: t('bills.edit'), message: t(`bills.errors.${error}`) });
   }
 
   function askToCancel(): Promise<boolean> {
@@ -54,7 +51,8 @@ export function BillMenu({ bill, farmer }: BillMenuProps): ReactElement {
     if (error === null && !(await askToCancel())) return;
     const result = error ?? (await cancelBill(context, { billId }));
     if (result === 'saved') showToast(t('bills.cancel.done'));
-    else await showRefusal(t('bills.cancel.action'), t(`bills.errors.${result}`));
+    else
+      await showNotice({ title: t('bills.cancel.action'), message: t(`bills.errors.${result}`) });
   }
 
   return (
