@@ -14,7 +14,7 @@ export { Icon, IconBadge, type IconName } from './display/Icon';
 export { ListRow } from './display/ListRow';
 export { ProgressBar, ProgressRing } from './display/Progress';
 export { SectionHeader } from './display/SectionHeader';
-export { DayTag, SyncTag, Tag } from './display/Tag';
+export { DayTag, SyncTag, Tag, useSyncTagLabel } from './display/Tag';
 export { Text } from './display/Text';
 export { Divider, ValueRow } from './display/ValueRow';
 export { ChoiceField } from './form/ChoiceField';

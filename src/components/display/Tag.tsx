@@ -32,18 +32,21 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   );
 }
 
-interface SyncTagProps {
-  status: 'pending' | 'failed' | 'synced' | null | undefined;
+type SyncStatus = 'pending' | 'failed' | 'synced' | null | undefined;
+
+/** The text of a SyncTag, for the accessibility label of its row. Null without an unsent change. */
+export function useSyncTagLabel(status: SyncStatus): string | null {
+  const { t } = useTranslation();
+  if (status === 'pending') return t('common.pending');
+  return status === 'failed' ? t('common.syncFailed') : null;
 }
 
 /** Renders nothing for a record that has no unsent change. */
-export function SyncTag({ status }: SyncTagProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (status === 'pending') return <Tag label={t('common.pending')} icon="cloud-upload-outline" />;
-  if (status === 'failed') {
-    return <Tag label={t('common.syncFailed')} tone="danger" icon="cloud-alert-outline" />;
-  }
-  return null;
+export function SyncTag({ status }: { status: SyncStatus }): ReactElement | null {
+  const label = useSyncTagLabel(status);
+  if (label === null) return null;
+  if (status === 'failed') return <Tag label={label} tone="danger" icon="cloud-alert-outline" />;
+  return <Tag label={label} icon="cloud-upload-outline" />;
 }
 
 export function DayTag({ dayNumber }: { dayNumber: number }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, SyncTag, Text } from '@/components';
+import { Card, SyncTag, Text, useSyncTagLabel } from '@/components';
 import { getBillBalance } from '@/domain/bills';
 import { countDaysBetween } from '@/domain/dates';
 import { countOverdueDays } from '@/domain/dues';
@@ -25,6 +25,7 @@ export function BillCard({ bill, farmer }: BillCardProps): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
+  const syncLabel = useSyncTagLabel(bill.syncStatus);
   const overdueDayCount = countOverdueDays(bill, today);
   const title = farmer
     ? getFarmerDisplayName(farmer)
@@ -44,8 +45,7 @@ export function BillCard({ bill, farmer }: BillCardProps): ReactElement {
     t('bills.balanceAmount', { amount: balance }),
     totalText,
     dueText,
-    bill.syncStatus === 'pending' && t('common.pending'),
-    bill.syncStatus === 'failed' && t('common.syncFailed'),
+    syncLabel,
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSyncTagLabel } from '@/components';
 import { getLocalDate } from '@/domain/dates';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { getDayNumber } from '@/domain/seasons';
@@ -22,6 +23,7 @@ export function useVisitText({ visit, farmer, cycle, memberName }: VisitSummary)
   const { t } = useTranslation();
   const format = useFormat();
   const member = useCurrentMember();
+  const syncLabel = useSyncTagLabel(visit.syncStatus);
   const farmerName = getFarmerDisplayName(farmer);
   const time = format.formatTime(visit.scheduledAt);
   const dayNumber = cycle && getDayNumber(cycle, getLocalDate(visit.scheduledAt));
@@ -36,8 +38,7 @@ export function useVisitText({ visit, farmer, cycle, memberName }: VisitSummary)
     farmer.village,
     dayNumber !== null && format.formatDayNumber(dayNumber),
     note,
-    visit.syncStatus === 'pending' && t('common.pending'),
-    visit.syncStatus === 'failed' && t('common.syncFailed'),
+    syncLabel,
   ]);
   return { farmerName, time, dayNumber, note, accessibilityLabel };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, DayTag, ListRow, SyncTag, Text } from '@/components';
+import { Avatar, DayTag, ListRow, SyncTag, Text, useSyncTagLabel } from '@/components';
 import { getDayNumber } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
@@ -15,6 +15,7 @@ export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem):
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
+  const syncLabel = useSyncTagLabel(farmer.syncStatus);
   // A long name is cut short, so the plot leads the subtitle instead of ending the title.
   const subtitle = joinParts([
     farmer.plotName,
@@ -29,8 +30,7 @@ export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem):
     subtitle,
     dayNumber !== null && format.formatDayNumber(dayNumber),
     dueText,
-    farmer.syncStatus === 'pending' && t('common.pending'),
-    farmer.syncStatus === 'failed' && t('common.syncFailed'),
+    syncLabel,
   ]);
 
   return (

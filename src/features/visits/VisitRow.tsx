@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SyncTag } from '@/components';
+import { ListRow, SyncTag, useSyncTagLabel } from '@/components';
 import { getLocalDate } from '@/domain/dates';
 import { getDayNumber } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
@@ -16,6 +16,7 @@ import { VisitStatusTag } from './VisitStatusTag';
 export function VisitRow({ visit, cycle }: VisitListItem): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const syncLabel = useSyncTagLabel(visit.syncStatus);
   const today = useToday();
   const navigation = useNavigation();
   const date = getLocalDate(visit.scheduledAt);
@@ -39,8 +40,7 @@ export function VisitRow({ visit, cycle }: VisitListItem): ReactElement {
         title,
         subtitle,
         t(`common.visitStatus.${visit.status}`),
-        visit.syncStatus === 'pending' && t('common.pending'),
-        visit.syncStatus === 'failed' && t('common.syncFailed'),
+        syncLabel,
       ])}
       trailing={
         <>
