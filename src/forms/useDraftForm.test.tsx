@@ -8,6 +8,7 @@ import { listDrafts } from '@/sync/drafts';
 import { openSignedInApp, type TestApp } from '../../tests/support/app';
 import { buildFarmer } from '../../tests/support/builders';
 import { createTestClinic, type TestAccount } from '../../tests/support/clinic';
+import { openFarmer } from '../../tests/support/farmerScreens';
 import { openTestPhone } from '../../tests/support/phone';
 import { fetchServerRecords, seedRecords } from '../../tests/support/seed';
 import { waitUntil } from '../../tests/support/waitUntil';
@@ -24,8 +25,7 @@ async function openNewForm(app: TestApp) {
 }
 
 async function openEditForm(app: TestApp) {
-  await app.pressTab('Farmers');
-  await app.press(/^Ramesh Patil/);
+  await openFarmer(app);
   await app.press('More actions');
   await app.press('Edit farmer');
 }

@@ -2,6 +2,7 @@ import { openSignedInApp, renderApp, signIn } from '../support/app';
 import { buildFarmer, buildSeasonCycle, getDateFromToday } from '../support/builders';
 import { createTestClinic } from '../support/clinic';
 import { createTestDevice } from '../support/device';
+import { openFarmer } from '../support/farmerScreens';
 import { fetchServerRecords, seedRecords } from '../support/seed';
 import { waitUntil } from '../support/waitUntil';
 
@@ -47,8 +48,7 @@ test('acceptance 3: activating a new cycle closes the old one after confirmation
   const oldCycle = buildSeasonCycle({ farmerId: farmer.id, label: 'Hasta bahar' });
   await seedRecords(admin, { farmer: [farmer], seasonCycle: [oldCycle] });
   const app = await openSignedInApp(admin);
-  await app.pressTab('Farmers');
-  await app.press(/^Ramesh Patil/);
+  await openFarmer(app);
   await app.press('Seasons, 1');
 
   await app.press('Add season');

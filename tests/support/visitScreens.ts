@@ -3,6 +3,7 @@ import type { Farmer } from '@/domain/records';
 import type { TestApp } from './app';
 import { buildFarmer } from './builders';
 import { createTestClinic, type TestClinic } from './clinic';
+import { openFarmer } from './farmerScreens';
 import { seedRecords } from './seed';
 
 /** Creates a clinic with a catalog, whose consultant has the farmer Ramesh Patil. */
@@ -14,11 +15,6 @@ export async function createClinicWithFarmer(
   const farmer = buildFarmer(fields);
   await seedRecords(clinic.consultant, { farmer: [farmer] });
   return { ...clinic, farmer };
-}
-
-async function openFarmer(app: TestApp): Promise<void> {
-  await app.pressTab('Farmers');
-  await app.press(/^Ramesh Patil/);
 }
 
 /** Opens the Visit Form for Ramesh Patil. */

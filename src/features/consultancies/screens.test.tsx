@@ -9,6 +9,7 @@ import {
   getDateFromToday,
 } from '../../../tests/support/builders';
 import { createTestClinic, type TestAccount } from '../../../tests/support/clinic';
+import { openFarmer } from '../../../tests/support/farmerScreens';
 import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
 import { waitUntil } from '../../../tests/support/waitUntil';
 
@@ -31,8 +32,7 @@ beforeEach(async () => {
 
 async function openFarmerDetail() {
   const app = await openSignedInApp(admin);
-  await app.pressTab('Farmers');
-  await app.press(/^Ramesh Patil/);
+  await openFarmer(app);
   return app;
 }
 

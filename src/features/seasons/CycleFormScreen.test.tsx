@@ -10,6 +10,7 @@ import {
 } from '../../../tests/support/builders';
 import { buildCatalog } from '../../../tests/support/catalog';
 import { createTestClinic } from '../../../tests/support/clinic';
+import { openFarmer } from '../../../tests/support/farmerScreens';
 import { seedRecords } from '../../../tests/support/seed';
 
 /** The farmer's active cycle has one line, 5 days ahead, whose interval is 14 days. */
@@ -34,8 +35,7 @@ async function openFarmerDetail() {
   const visit = buildVisit({ ...owner, lines: [line] });
   await seedRecords(admin, { ...catalog, farmer: [farmer], seasonCycle: [cycle], visit: [visit] });
   const app = await openSignedInApp(admin);
-  await app.pressTab('Farmers');
-  await app.press(/^Anita Shinde/);
+  await openFarmer(app, /^Anita Shinde/);
   return app;
 }
 
