@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import { containsText, matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
@@ -9,6 +9,7 @@ import { compareBillsByAge } from '@/domain/dues';
 import { BILL_STATUSES, type CalendarDate, type Farmer, type MinorUnits } from '@/domain/records';
 
 import { countBills, isOpen, isOverdue, sumBalances } from './conditions';
+import { LATEST_BILLS_FIRST } from './ordering';
 
 const NOT_PAID_STATUSES = BILL_STATUSES.filter((status) => status !== 'paid');
 
@@ -47,7 +48,6 @@ function matchesBillSearch(searchText: string): SQL | undefined {
   );
 }
 
-/** Latest first. Within one date, drafts lead, and "GV-10" comes before "GV-9". */
 export function listBills(
   context: MemberContext,
   { filter, searchText, today, limit }: BillSearch & { filter: BillFilter; limit: number },
@@ -57,12 +57,7 @@ export function listBills(
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))
     .where(and(matchesFilter(filter, today), matchesBillSearch(searchText)))
-    .orderBy(
-      desc(bills.issueDate),
-      desc(eq(bills.number, bills.draftNumber)),
-      desc(sql`length(${bills.number})`),
-      desc(bills.number),
-    )
+    .orderBy(...LATEST_BILLS_FIRST)
     .limit(limit);
 }
 

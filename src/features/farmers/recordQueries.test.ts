@@ -36,3 +36,14 @@ test('a consultancy lists only its linked bills', async () => {
 
   expect(await listFarmerRecords(context, args)).toMatchObject([{ id: linkedBill.id }]);
 });
+
+test('bills of one date are ordered by the value of their number', async () => {
+  const context = await openLocalContext();
+  const bill = ['GV-9', 'GV-10'].map((number) => buildBill({ farmerId, number }));
+  await storeRecords(context, { farmer: [farmer], bill });
+
+  expect(await listFarmerRecords(context, { kind: 'bills', farmerId, limit: 50 })).toMatchObject([
+    { bill: { number: 'GV-10' } },
+    { bill: { number: 'GV-9' } },
+  ]);
+});

@@ -1,8 +1,9 @@
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { RecordRow } from '@/database/entities';
 import { bills } from '@/database/tables/bills';
 import type { MemberContext } from '@/database/types';
+import { LATEST_BILLS_FIRST } from '@/features/bills/ordering';
 import { listConsultancies, type ConsultancySummary } from '@/features/consultancies/queries';
 import { listCycles, type CycleRow } from '@/features/seasons/queries';
 import { listVisits, type VisitListItem } from '@/features/visits/listQueries';
@@ -41,7 +42,7 @@ async function listBillItems(
     .select()
     .from(bills)
     .where(consultancyId ? eq(bills.consultancyId, consultancyId) : eq(bills.farmerId, farmerId))
-    .orderBy(desc(bills.issueDate), desc(bills.number))
+    .orderBy(...LATEST_BILLS_FIRST)
     .limit(limit);
   return rows.map((bill) => ({ kind: 'bills', id: bill.id, bill }));
 }

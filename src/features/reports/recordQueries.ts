@@ -8,6 +8,7 @@ import { payments } from '@/database/tables/payments';
 import { visits } from '@/database/tables/visits';
 import type { MemberContext } from '@/database/types';
 import type { CalendarDate, Consultancy, Farmer, Payment, VisitType } from '@/domain/records';
+import { LATEST_BILLS_FIRST } from '@/features/bills/ordering';
 import type { BillListItem } from '@/features/bills/queries';
 import { selectVisitSummaries, type VisitSummary } from '@/features/calendar/queries';
 
@@ -67,7 +68,7 @@ export function listFigureBills(
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))
     .where(matchesBillFigure(figure, filter, today))
-    .orderBy(desc(bills.issueDate), desc(bills.number))
+    .orderBy(...LATEST_BILLS_FIRST)
     .limit(limit);
 }
 
