@@ -24,7 +24,7 @@ function getSession() {
   return state.session;
 }
 
-async function synchronize() {
+async function syncSession() {
   const { syncEngine } = getSession();
   await syncEngine.syncNow();
   await syncEngine.waitUntilIdle();
@@ -34,10 +34,10 @@ async function signIn({ email, password }: TestAccount) {
   const client = createPublicClient(device.services.network);
   const reply = await client.post('/auth/login', { email, password });
   await controller.signIn(credentialsSchema.parse(reply.data));
-  await synchronize();
+  await syncSession();
 }
 
-async function relaunch() {
+async function relaunchApp() {
   device.restart();
   controller = createSessionController(device.services);
   await controller.restore();
@@ -62,7 +62,7 @@ describe('launch', () => {
   test('opens the session with no connection and an expired access token', async () => {
     await expireAccessTokens(clinic.consultant);
     device.setOnline(false);
-    await relaunch();
+    await relaunchApp();
     expect(getSession().member.id).toBe(clinic.consultant.id);
   });
 
@@ -71,7 +71,7 @@ describe('launch', () => {
     for (const name of device.sqlite.listDatabases()) {
       await device.services.sqlite.deleteDatabase(name);
     }
-    await relaunch();
+    await relaunchApp();
     expect(controller.getState()).toEqual({ status: 'signedOut' });
   });
 });
@@ -95,7 +95,7 @@ describe('an expired access token', () => {
     await saveFarmersOffline(3);
     device.network.addFault('/auth/refresh', timeOut);
     device.setOnline(true);
-    await synchronize();
+    await syncSession();
     expect(device.network.getRequests('/auth/refresh')).not.toHaveLength(0);
     expect(getSession().syncEngine.getState().pendingCount).toBe(3);
   });
@@ -165,7 +165,7 @@ describe('sign-out', () => {
       await writer.save('visit', visit);
       await writer.addPhotos(visit.id, [photoKey]);
     });
-    await synchronize();
+    await syncSession();
     await controller.signOut();
 
     device.network.clearFaults();

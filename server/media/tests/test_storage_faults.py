@@ -11,7 +11,7 @@ from sync.tests.payloads import build_payment, create_id
 
 
 @pytest.fixture
-def break_storage(settings, tmp_path):
+def disable_storage(settings, tmp_path):
     """Return a context manager that puts a file at MEDIA_ROOT, which blocks even root's writes."""
 
     @contextmanager
@@ -26,17 +26,17 @@ def break_storage(settings, tmp_path):
     return replace_directory
 
 
-def test_upload_answers_503_and_stores_no_key(phone, visit, break_storage):
-    with break_storage():
+def test_upload_answers_503_and_stores_no_key(phone, visit, disable_storage):
+    with disable_storage():
         response = phone.upload(visitId=visit["id"])
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
     assert phone.pull_record("visit", visit)["photoKeys"] == []
 
 
-def test_retried_upload_joins_the_earlier_photo(phone, visit, break_storage):
+def test_retried_upload_joins_the_earlier_photo(phone, visit, disable_storage):
     keys = [phone.upload_photo(visit), create_id()]
-    with break_storage():
+    with disable_storage():
         phone.upload(id=keys[1], visitId=visit["id"])
 
     phone.upload(id=keys[1], visitId=visit["id"])
@@ -45,16 +45,16 @@ def test_retried_upload_joins_the_earlier_photo(phone, visit, break_storage):
     assert [phone.client.get(f"/media/{key}").status_code for key in keys] == [200, 200]
 
 
-def test_ops_are_accepted_without_the_storage(phone, bill, break_storage):
-    with break_storage():
+def test_ops_are_accepted_without_the_storage(phone, bill, disable_storage):
+    with disable_storage():
         assert phone.try_create("payment", build_payment(bill["id"]))["status"] == "accepted"
 
 
 def test_files_of_a_visit_deleted_during_the_outage_go_later(
-    phone, visit, break_storage, run_jobs, list_stored_files
+    phone, visit, disable_storage, run_jobs, list_stored_files
 ):
     phone.upload_photo(visit)
-    with break_storage(), run_jobs():
+    with disable_storage(), run_jobs():
         phone.delete("visit", visit)
 
     Job.objects.update(run_after=timezone.now())

@@ -46,7 +46,7 @@ class Importer(ABC):
         rows = ImportedRow.objects.filter(clinic_id=self.clinic_id)
         return list(rows.values_list("fingerprint", "record_id"))
 
-    def remember_row(self, row: ImportRow, record_id: UUID) -> None:
+    def add_imported_row(self, row: ImportRow, record_id: UUID) -> None:
         self.imported_rows.append(
             ImportedRow(
                 clinic_id=self.clinic_id,

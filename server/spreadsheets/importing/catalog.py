@@ -107,4 +107,4 @@ class CatalogImporter(Importer):
             price=values.get("price"),
         )
         self.new_variants.append(variant)
-        self.remember_row(row, variant.id)
+        self.add_imported_row(row, variant.id)

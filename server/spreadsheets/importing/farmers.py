@@ -101,7 +101,7 @@ class FarmerImporter(Importer):
         self.new_farmers.append(farmer)
         self._plan_cycle(row, farmer)
         self._plan_bill(row, farmer)
-        self.remember_row(row, farmer.id)
+        self.add_imported_row(row, farmer.id)
 
     def _plan_stored_farmer(self, row: ImportRow, namesakes: list[Farmer]) -> None:
         """An import never edits a farmer. It may give a farmer without bills their first one."""
@@ -125,7 +125,7 @@ class FarmerImporter(Importer):
         row.values = {name: value for name, value in row.values.items() if name in kept_fields}
         row.status = RowStatus.NEW_BALANCE
         self._plan_bill(row, farmer)
-        self.remember_row(row, farmer.id)
+        self.add_imported_row(row, farmer.id)
 
     def _check_balance_date(self, row: ImportRow) -> None:
         today = self.context.today

@@ -57,7 +57,7 @@ export function useSaveVisit({
     return false;
   }
 
-  async function submit(
+  async function submitVisit(
     input: VisitInput,
     saveContext: MemberContext,
     sharesPdf: boolean,
@@ -71,7 +71,7 @@ export function useSaveVisit({
   }
 
   return {
-    save: handleSave((input, saveContext) => submit(input, saveContext, false)),
-    saveAndShare: handleSave((input, saveContext) => submit(input, saveContext, true)),
+    save: handleSave((input, saveContext) => submitVisit(input, saveContext, false)),
+    saveAndShare: handleSave((input, saveContext) => submitVisit(input, saveContext, true)),
   };
 }
