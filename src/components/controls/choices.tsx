@@ -108,7 +108,7 @@ export function SegmentedControl<Value>({
           aria-checked={option.value === value}
           accessibilityLabel={option.label}
           onPress={() => onChange(option.value)}
-          className="shrink grow px-0.5 py-1"
+          className="min-w-touch shrink grow px-0.5 py-1"
         >
           <View className="grow items-center justify-center px-3">
             {option.value === value && <GradientFill />}
