@@ -1,5 +1,5 @@
 import type { ScheduledLine } from './schedule';
-import { groupSchedule } from './schedule';
+import { createEntryIdSource, groupSchedule } from './schedule';
 
 function buildLine(id: string, fields: Partial<ScheduledLine> = {}): ScheduledLine {
   return { id, scheduledDate: '2027-03-05', method: 'spray', mixGroup: null, ...fields };
@@ -31,4 +31,19 @@ test('a date with only an instruction is listed', () => {
   expect(groupSchedule({ lines: [], instructions: [instruction] })).toEqual([
     { date: '2027-03-05', groups: [], instructions: [instruction] },
   ]);
+});
+
+describe('createEntryIdSource', () => {
+  it('numbers the entries of an empty schedule from 1', () => {
+    const createId = createEntryIdSource({ lines: [], instructions: [] });
+
+    expect([createId(), createId()]).toEqual(['1', '2']);
+  });
+
+  it('skips the ids of remaining lines and instructions', () => {
+    const instruction = { id: '4', scheduledDate: '2027-03-05', text: 'Irrigate' };
+    const createId = createEntryIdSource({ lines: [buildLine('3')], instructions: [instruction] });
+
+    expect(createId()).toBe('5');
+  });
 });

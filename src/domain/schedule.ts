@@ -23,6 +23,23 @@ export interface ScheduleDay<Line = PrescriptionLine> {
   instructions: Instruction[];
 }
 
+/**
+ * Returns a source of ids for the schedule's new lines and instructions. An id need only be unique
+ * within its schedule, and UUIDs would make a first sync two fifths larger.
+ */
+export function createEntryIdSource({
+  lines,
+  instructions,
+}: Schedule<Pick<PrescriptionLine, 'id'>>): () => string {
+  const usedIds = new Set([...lines, ...instructions].map((entry) => entry.id));
+  let lastNumber = usedIds.size;
+  return () => {
+    do lastNumber += 1;
+    while (usedIds.has(String(lastNumber)));
+    return String(lastNumber);
+  };
+}
+
 /** Lines share a key when they have the same date, method and mixGroup. */
 export function getTankKey(line: ScheduledLine): string {
   return line.mixGroup === null ? line.id : `${line.scheduledDate}/${line.method}/${line.mixGroup}`;

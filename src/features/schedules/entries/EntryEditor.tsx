@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { Card, Chip, SectionHeader, Text, useToast } from '@/components';
 import { MAX_LINE_COUNT } from '@/domain/limits';
 import type { CalendarDate } from '@/domain/records';
-import type { Schedule } from '@/domain/schedule';
-import { useServices } from '@/services/context';
+import { createEntryIdSource, type Schedule } from '@/domain/schedule';
 
 import { ScheduleCards } from '../cards/ScheduleCards';
 import type { Timeline } from '../timeline';
@@ -39,7 +38,7 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
   const { value: schedule, onChange, timeline, defaultDate, visitId, children } = props;
   const { lines, instructions } = schedule;
   const { t } = useTranslation();
-  const { createId } = useServices();
+  const createId = createEntryIdSource(schedule);
   const showToast = useToast();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [lastAddition, setLastAddition] = useState({ defaultDate, date: defaultDate });

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { Banner, BottomSheet, Button, EmptyState, ErrorText, QueryState } from '@/components';
 import { MAX_LINE_COUNT } from '@/domain/limits';
+import { createEntryIdSource } from '@/domain/schedule';
 import {
   appendSchedule,
   type ProposalContext,
   type ScheduleProposal,
 } from '@/domain/scheduleShifts';
 import { useToday } from '@/hooks/useToday';
-import { useServices } from '@/services/context';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import type { EntryState } from '../cards/EntryRow';
@@ -46,7 +46,6 @@ interface ProposalSheetProps {
 export function ProposalSheet(props: ProposalSheetProps): ReactElement {
   const { visit, variantIds, createProposal, mismatches, onClose } = props;
   const { t } = useTranslation();
-  const { createId } = useServices();
   const today = useToday();
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -96,7 +95,7 @@ export function ProposalSheet(props: ProposalSheetProps): ReactElement {
   function addSelectedEntries(): void {
     setIsSubmitted(true);
     if (error !== null) return;
-    visit.onChange(appendSchedule(visit.value, addition, createId));
+    visit.onChange(appendSchedule(visit.value, addition, createEntryIdSource(visit.value)));
     onClose();
   }
 
