@@ -8,6 +8,7 @@ export const MAX_BILL_NUMBER_LENGTH = 16;
 
 export const MAX_LINE_COUNT = 300;
 export const MAX_PHOTO_COUNT = 30;
+export const MAX_TREE_COUNT = 9_999_999;
 
 /** 99,99,99,999.99 */
 export const MAX_AMOUNT: MinorUnits = 99_999_999_999;

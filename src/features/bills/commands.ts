@@ -13,16 +13,17 @@ import {
   type PaymentError,
 } from '@/domain/bills';
 import { MAX_LINE_COUNT } from '@/domain/limits';
-import type { Member, Payment } from '@/domain/records';
+import { canRemovePayment } from '@/domain/permissions';
+import { readActor } from '@/features/team/actors';
 import { runWrite, type Writer } from '@/sync/writer';
 
 import type { BillInput } from './billSchema';
 import type { PaymentInput } from './paymentSchema';
 
 type InputError = BillTotalsError | 'too_many_lines' | 'invalid_date_range';
-type ReferenceError = 'removed' | 'farmer_mismatch';
+type BillReferenceError = 'removed' | 'farmer_mismatch';
 
-export type SaveBillError = InputError | ReferenceError | BillChangeError;
+export type SaveBillError = InputError | BillReferenceError | BillChangeError;
 
 function getInputError(input: BillInput): InputError | null {
   if (input.dueDate < input.issueDate) return 'invalid_date_range';
@@ -33,7 +34,7 @@ function getInputError(input: BillInput): InputError | null {
 async function findReferenceError(
   writer: Writer,
   { farmerId, consultancyId }: BillInput,
-): Promise<ReferenceError | null> {
+): Promise<BillReferenceError | null> {
   if ((await writer.find('farmer', farmerId)) === null) return 'removed';
   if (consultancyId === null) return null;
   const consultancy = await writer.find('consultancy', consultancyId);
@@ -116,22 +117,13 @@ export function recordPayment(
   });
 }
 
-export function canRemovePayment(
-  member: Pick<Member, 'id' | 'role'>,
-  payment: Pick<Payment, 'recordedBy'>,
-): boolean {
-  return member.role === 'admin' || member.id === payment.recordedBy;
-}
-
 export function removePayment(
   context: MemberContext,
   { paymentId }: { paymentId: string },
 ): Promise<'saved' | 'permission_denied'> {
   return runWrite(context, async (writer) => {
     const payment = await writer.find('payment', paymentId);
-    const storedMember = await writer.find('member', context.memberId);
-    // The member's own row may not have arrived yet during the first sync.
-    const member = storedMember ?? { id: context.memberId, role: 'consultant' };
+    const member = await readActor(writer.reader, context.memberId);
     if (payment !== null && !canRemovePayment(member, payment)) return 'permission_denied';
     await writer.delete('payment', paymentId);
     return 'saved';

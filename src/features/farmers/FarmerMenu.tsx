@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/components';
 import { getFarmerDisplayName } from '@/domain/farmers';
+import { canManageFarmer } from '@/domain/permissions';
 import type { Farmer } from '@/domain/records';
 import { useCurrentMember } from '@/session/hooks';
 
 import { ShareFarmerSheet } from './ShareFarmerSheet';
-import { canManageFarmer } from './sharing';
 import { useFarmerActions } from './useFarmerActions';
 
 export function FarmerMenu({ farmer }: { farmer: Farmer }): ReactElement {

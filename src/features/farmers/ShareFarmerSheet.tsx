@@ -13,12 +13,13 @@ import {
   useToast,
 } from '@/components';
 import { getFarmerDisplayName } from '@/domain/farmers';
+import { canManageFarmer } from '@/domain/permissions';
 import type { Farmer, Member } from '@/domain/records';
 import { useMemberContext } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { listMemberAccess, type MemberAccess } from './detailQueries';
-import { canManageFarmer, setFarmerShared } from './sharing';
+import { setFarmerShared } from './sharing';
 
 interface ShareFarmerSheetProps {
   farmer: Farmer;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_TREE_COUNT } from '@/domain/limits';
 import { LANGUAGES, type Farmer } from '@/domain/records';
 import {
   allowEmpty,
@@ -10,8 +11,6 @@ import {
   quantitySchema,
   shortTextSchema,
 } from '@/forms/fields';
-
-const MAX_TREE_COUNT = 9_999_999;
 
 export const farmerSchema = z.object({
   id: z.string(),

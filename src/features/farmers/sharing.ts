@@ -2,16 +2,10 @@ import { and, eq } from 'drizzle-orm';
 
 import { farmerShares } from '@/database/tables/farmerShares';
 import type { DatabaseReader, MemberContext } from '@/database/types';
+import { canManageFarmer, type Actor } from '@/domain/permissions';
 import type { Farmer, Member } from '@/domain/records';
+import { readActor } from '@/features/team/actors';
 import { runWrite, type Writer } from '@/sync/writer';
-
-/** Only an admin or the creator shares, unshares or deletes a farmer. */
-export function canManageFarmer(
-  member: Pick<Member, 'id' | 'role'>,
-  farmer: Pick<Farmer, 'createdBy'>,
-): boolean {
-  return member.role === 'admin' || member.id === farmer.createdBy;
-}
 
 /** Throws unless the farmer exists and the signed-in member may manage it. */
 export async function requireManagedFarmer(
@@ -20,8 +14,8 @@ export async function requireManagedFarmer(
   farmerId: string,
 ): Promise<Farmer> {
   const farmer = await writer.find('farmer', farmerId);
-  const member = await writer.find('member', context.memberId);
-  if (!farmer || !canManageFarmer(member ?? { id: context.memberId, role: 'consultant' }, farmer)) {
+  const member = await readActor(writer.reader, context.memberId);
+  if (!farmer || !canManageFarmer(member, farmer)) {
     throw new Error(`Member ${context.memberId} may not manage farmer ${farmerId}.`);
   }
   return farmer;
@@ -42,7 +36,7 @@ function listShares(
 /** True for an admin, the farmer's creator and a member with a share. */
 export async function hasFarmerAccess(
   reader: DatabaseReader,
-  member: Pick<Member, 'id' | 'role'>,
+  member: Actor,
   farmer: Pick<Farmer, 'id' | 'createdBy'>,
 ): Promise<boolean> {
   if (canManageFarmer(member, farmer)) return true;
@@ -57,7 +51,7 @@ export async function shareFarmer(
   memberId: string,
 ): Promise<void> {
   const farmer = await writer.find('farmer', farmerId);
-  const member = (await writer.find('member', memberId)) ?? { id: memberId, role: 'consultant' };
+  const member = await readActor(writer.reader, memberId);
   if (farmer && (await hasFarmerAccess(writer.reader, member, farmer))) return;
   await requireManagedFarmer(writer, context, farmerId);
   await writer.save('farmerShare', { id: context.services.createId(), farmerId, memberId });

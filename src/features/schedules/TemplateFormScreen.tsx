@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, EmptyState, QueryState, ScrollContent, StackScreen, Text } from '@/components';
+import { canManageTemplate } from '@/domain/permissions';
 import { joinParts } from '@/domain/text';
 import { FormLoader } from '@/forms/FormLoader';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -10,7 +11,6 @@ import { useCurrentMember } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { ScheduleCards } from './cards/ScheduleCards';
-import { canManageTemplate } from './templates/commands';
 import { getTemplateFormSource, type TemplateRow } from './templates/queries';
 import { TemplateForm } from './templates/TemplateForm';
 import { convertToReferenceSchedule } from './timeline';

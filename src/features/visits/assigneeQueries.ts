@@ -3,7 +3,8 @@ import { eq, or } from 'drizzle-orm';
 import { findRecord } from '@/database/rows';
 import { members } from '@/database/tables/members';
 import type { MemberContext } from '@/database/types';
-import { canManageFarmer, hasFarmerAccess } from '@/features/farmers/sharing';
+import { canManageFarmer } from '@/domain/permissions';
+import { hasFarmerAccess } from '@/features/farmers/sharing';
 
 export interface Assignee {
   id: string;

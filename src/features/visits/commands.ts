@@ -1,8 +1,9 @@
 import type { MemberContext } from '@/database/types';
 import { getLocalDate } from '@/domain/dates';
 import { MAX_PHOTO_COUNT } from '@/domain/limits';
+import { canManageFarmer } from '@/domain/permissions';
 import type { Farmer, Visit } from '@/domain/records';
-import { canManageFarmer, hasFarmerAccess, shareFarmer } from '@/features/farmers/sharing';
+import { hasFarmerAccess, shareFarmer } from '@/features/farmers/sharing';
 import { getCurrentInstant } from '@/sync/scope';
 import { runWrite, type RecordInput, type SaveOptions, type Writer } from '@/sync/writer';
 

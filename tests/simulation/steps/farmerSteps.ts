@@ -1,7 +1,8 @@
+import { canManageFarmer } from '@/domain/permissions';
 import type { Consultancy, Farmer, SeasonCycle } from '@/domain/records';
 import { saveConsultancy, setConsultancyStatus } from '@/features/consultancies/commands';
 import * as commands from '@/features/farmers/commands';
-import { canManageFarmer, setFarmerShared } from '@/features/farmers/sharing';
+import { setFarmerShared } from '@/features/farmers/sharing';
 import { saveCycle } from '@/features/seasons/commands';
 
 import { buildConsultancy, buildFarmer, buildSeasonCycle } from '../../support/builders';

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import { IconBadge, MenuButton, SyncTag, Tag, Text, useConfirm, useToast } from '@/components';
 import { getBillBalance } from '@/domain/bills';
+import { canRemovePayment } from '@/domain/permissions';
 import type { Bill } from '@/domain/records';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useCurrentMember, useMemberContext } from '@/session/hooks';
 
-import { canRemovePayment, removePayment } from '../commands';
+import { removePayment } from '../commands';
 import type { PaymentEntry } from '../detailQueries';
 
 const METHOD_ICONS = {

@@ -1,12 +1,12 @@
 /** The purchase inputs as flat text fields. A method's field is its water volume per acre. */
 import { z } from 'zod';
 
+import { MAX_TREE_COUNT } from '@/domain/limits';
 import { isWaterBasis, type PurchaseInputs } from '@/domain/purchases';
 import { APPLICATION_METHODS, type Dosage } from '@/domain/records';
 import { allowEmpty, createIntegerSchema, quantitySchema } from '@/forms/fields';
 
 const PURCHASE_FIELDS = ['area', 'treeCount', ...APPLICATION_METHODS] as const;
-const MAX_TREE_COUNT = 9_999_999;
 
 export type PurchaseField = (typeof PURCHASE_FIELDS)[number];
 /** An empty string is a missing input. */

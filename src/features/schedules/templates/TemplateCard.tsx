@@ -13,11 +13,12 @@ import {
   useConfirm,
   useToast,
 } from '@/components';
+import { canManageTemplate } from '@/domain/permissions';
 import { joinParts } from '@/domain/text';
 import { useCurrentMember, useMemberContext } from '@/session/hooks';
 
 import { useEntryCountText } from '../useEntryCountText';
-import { canManageTemplate, deleteTemplate } from './commands';
+import { deleteTemplate } from './commands';
 import type { TemplateRow } from './queries';
 
 export function TemplateCard({ template }: { template: TemplateRow }): ReactElement {

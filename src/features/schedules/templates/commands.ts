@@ -1,5 +1,6 @@
 import type { MemberContext } from '@/database/types';
-import type { Member, ScheduleTemplate } from '@/domain/records';
+import { canManageTemplate } from '@/domain/permissions';
+import type { ScheduleTemplate } from '@/domain/records';
 import { runWrite, type RecordInput, type Writer } from '@/sync/writer';
 
 export interface TemplateInput extends RecordInput<'scheduleTemplate'> {
@@ -8,14 +9,6 @@ export interface TemplateInput extends RecordInput<'scheduleTemplate'> {
 }
 
 export type TemplateWriteResult = 'done' | 'removed' | 'forbidden';
-
-/** An admin manages the clinic's templates, and each member their own. */
-export function canManageTemplate(
-  member: Pick<Member, 'id' | 'role'>,
-  { ownerId }: Pick<ScheduleTemplate, 'ownerId'>,
-): boolean {
-  return ownerId === null ? member.role === 'admin' : ownerId === member.id;
-}
 
 async function isWritePermitted(
   writer: Writer,
