@@ -40,7 +40,7 @@ async function retryRecord(scope: WriteScope, reference: RecordReference): Promi
   await reconcileRecord(scope, reference);
 }
 
-async function retry(scope: WriteScope, item: QueueItem): Promise<void> {
+async function requeueItem(scope: WriteScope, item: QueueItem): Promise<void> {
   if (item.type === 'record') return retryRecord(scope, item);
   await scope.transaction
     .update(mediaTransfers)
@@ -51,14 +51,14 @@ async function retry(scope: WriteScope, item: QueueItem): Promise<void> {
 
 /** Queues a failed, rejected or lost item again. */
 export function retryItem(context: MemberContext, item: QueueItem): Promise<void> {
-  return runInScope(context, (scope) => retry(scope, item));
+  return runInScope(context, (scope) => requeueItem(scope, item));
 }
 
 /** Queues everything that a server restore lost. */
 export function resendAll(context: MemberContext): Promise<void> {
   return runInScope(context, async (scope) => {
     for (const item of await listQueueItems(scope.transaction)) {
-      if (item.state === 'awaitingResend') await retry(scope, item);
+      if (item.state === 'awaitingResend') await requeueItem(scope, item);
     }
   });
 }

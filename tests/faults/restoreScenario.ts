@@ -13,7 +13,7 @@ import { buildFarmer } from '../support/builders';
 import { buildClinicAccounts } from '../support/clinic';
 import { openTestPhone, type TestPhone } from '../support/phone';
 import { createAccountClient, fetchServerRecords } from '../support/seed';
-import { addPhoto, saveRecord, saveVisitWithPhoto, updateRecord } from '../sync/helpers';
+import { addPhoto, saveRecord, saveVisitWithPhoto, updateRecord } from '../sync/steps';
 import type { Deployment } from './deployment';
 
 /** The number after B-4, the highest that a phone holds at the restore. */

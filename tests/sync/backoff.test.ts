@@ -11,7 +11,7 @@ import {
   readFirstQueueItem,
   saveRecord,
   startEngine,
-} from './helpers';
+} from './steps';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 120_000];
 

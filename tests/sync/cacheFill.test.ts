@@ -7,7 +7,7 @@ import { dropRequest, replyWith } from '../../dev/stand-ins/faults';
 import { createTestClinic } from '../support/clinic';
 import { openTestPhone, type TestPhone } from '../support/phone';
 import { seedLogo, updateClinic } from '../support/seed';
-import { advanceClock, startEngine, updateRecord } from './helpers';
+import { advanceClock, startEngine, updateRecord } from './steps';
 
 const TWELVE_HOURS_MS = 12 * 3_600_000;
 const PNG_DATA_URI = /^data:image\/png;base64,iVBOR/;

@@ -6,7 +6,7 @@ import { replyWith } from '../../dev/stand-ins/faults';
 import { buildBill, buildVisit } from '../support/builders';
 import { openTestPhone, type TestPhone } from '../support/phone';
 import { createAccountClient, fetchServerRecords, seedRecords } from '../support/seed';
-import { openPhoneWithFarmer, readVillage, saveRecord, updateRecord } from './helpers';
+import { openPhoneWithFarmer, readVillage, saveRecord, updateRecord } from './steps';
 
 const TEN_MINUTES_MS = 10 * 60_000;
 const YEAR_MS = 365 * 24 * 3_600_000;

@@ -9,7 +9,7 @@ import { buildFarmer, buildFarmerShare, buildVisit } from '../support/builders';
 import { createTestClinic } from '../support/clinic';
 import { openTestPhone } from '../support/phone';
 import { fetchServerRecords, seedPhoto, seedRecords } from '../support/seed';
-import { addPhoto, updateRecord } from './helpers';
+import { addPhoto, updateRecord } from './steps';
 
 /** Both phones hold two of the admin's farmers, and a visit to the first. */
 async function openTwoPhones() {

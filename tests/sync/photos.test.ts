@@ -19,7 +19,7 @@ import {
   readFirstQueueItem,
   saveRecord,
   saveVisitWithPhoto,
-} from './helpers';
+} from './steps';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 

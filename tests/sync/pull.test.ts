@@ -11,7 +11,7 @@ import { openTestPhone, type TestPhone } from '../support/phone';
 import { seedRecords } from '../support/seed';
 import { expireAccessTokens } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
-import { advanceClock, openPhoneWithFarmer, readVillage, saveRecord, startEngine } from './helpers';
+import { advanceClock, openPhoneWithFarmer, readVillage, saveRecord, startEngine } from './steps';
 
 const limitPageToTwo: Fault = (config, send) =>
   send({ ...config, params: { ...config.params, limit: 2 } });

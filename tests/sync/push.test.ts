@@ -13,7 +13,7 @@ import {
   readVillage,
   saveRecord,
   updateRecord,
-} from './helpers';
+} from './steps';
 
 const INVALID_PHONE = '12345';
 

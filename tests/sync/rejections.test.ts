@@ -16,7 +16,7 @@ import {
   saveRecord,
   saveVisitWithPhoto,
   updateRecord,
-} from './helpers';
+} from './steps';
 
 const INVALID_PHONE = '12345';
 

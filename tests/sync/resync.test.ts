@@ -12,7 +12,7 @@ import type { TestClinic } from '../support/clinic';
 import { storeRecords } from '../support/localContext';
 import { createAccountClient, fetchServerRecords, seedRecords } from '../support/seed';
 import { replaceSyncEpoch } from '../support/server';
-import { openPhoneWithFarmer, readFirstQueueItem, readVillage, saveRecord } from './helpers';
+import { openPhoneWithFarmer, readFirstQueueItem, readVillage, saveRecord } from './steps';
 
 type Change = { entity: string; entityId: string; record: Record<string, unknown> | null };
 

@@ -11,7 +11,7 @@ import * as builders from '../support/builders';
 import { createTestClinic } from '../support/clinic';
 import { openTestPhone, type TestPhone } from '../support/phone';
 import { fetchServerRecords } from '../support/seed';
-import { advanceClock, openPhoneWithFarmer, saveRecord, startEngine } from './helpers';
+import { advanceClock, openPhoneWithFarmer, saveRecord, startEngine } from './steps';
 
 /** 24 kbit/s, a weak 2G link. */
 const BYTES_PER_SECOND = 3_000;

@@ -8,7 +8,7 @@ import { createTestClinic } from '../support/clinic';
 import { openTestPhone } from '../support/phone';
 import { createAccountClient, fetchServerRecords, seedRecords } from '../support/seed';
 import { submitVisitForm } from '../support/visits';
-import { updateRecord } from './helpers';
+import { updateRecord } from './steps';
 
 /** Returns a consultant's phone that holds the admin's farmer and a visit planned for them. */
 async function openPhoneWithSharedFarmer() {

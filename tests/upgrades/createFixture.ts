@@ -18,7 +18,7 @@ import { startToolServer } from '../support/jest/toolServer';
 import { openTestPhone, type TestPhone } from '../support/phone';
 import { flattenRecords } from '../support/recordSet';
 import { loadVisitFormValues, submitVisitForm } from '../support/visits';
-import { addPhoto, saveRecord, updateRecord } from '../sync/helpers';
+import { addPhoto, saveRecord, updateRecord } from '../sync/steps';
 import { writeFixture, type Fixture } from './fixtureFiles';
 
 /** Creates a record of each entity that a phone creates. */

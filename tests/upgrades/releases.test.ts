@@ -9,7 +9,7 @@ import { listQueueItems } from '@/sync/queueItems';
 
 import { openLocalContext } from '../support/localContext';
 import { createAccountClient, fetchServerRecords } from '../support/seed';
-import { getSentBatches } from '../sync/helpers';
+import { getSentBatches } from '../sync/steps';
 import { listFixtureVersions } from './fixtureFiles';
 import { listRefusedOps, restorePhone, restoreServer } from './restoreFixture';
 

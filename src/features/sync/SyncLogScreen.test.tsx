@@ -9,7 +9,7 @@ import { createTestClinic } from '../../../tests/support/clinic';
 import { openMoreRow } from '../../../tests/support/moreScreens';
 import { seedRecords } from '../../../tests/support/seed';
 import { waitUntil } from '../../../tests/support/waitUntil';
-import { openPhoneWithFarmer } from '../../../tests/sync/helpers';
+import { openPhoneWithFarmer } from '../../../tests/sync/steps';
 
 /** Logs one rejected payment per amount. The bill's total is 1,000. */
 async function logRejectedPayments(amounts: number[]) {

@@ -18,7 +18,7 @@ import {
   saveRecord,
   saveVisitWithPhoto,
   updateRecord,
-} from '../../../tests/sync/helpers';
+} from '../../../tests/sync/steps';
 
 const EMPTY_TITLE = 'Nothing waiting to send';
 
