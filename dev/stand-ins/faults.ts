@@ -44,13 +44,6 @@ export const truncateRequest: Fault = (config, send) => {
   return send({ ...config, data: Readable.from(generateFirstHalf()) });
 };
 
-export function delayRequest(delayMs: number): Fault {
-  return async (config, send) => {
-    await sleep(delayMs);
-    return send(config);
-  };
-}
-
 /** The app gets this reply, and the server gets no request. */
 export function replyWith(status: number, data: unknown = ''): Fault {
   return (config) => Promise.resolve({ status, statusText: '', headers: {}, data, config });
