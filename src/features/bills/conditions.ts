@@ -18,8 +18,3 @@ export function sumBalances(condition: SQL = isOpen()): SQL<MinorUnits> {
   const balance = sql`${bills.total} - ${bills.paidAmount}`;
   return sql<MinorUnits>`coalesce(sum(${balance}) filter (where ${isOpen()} and ${condition}), 0)`;
 }
-
-/** Counts the selected bills that also match `condition`. */
-export function countBills(condition: SQL): SQL<number> {
-  return sql<number>`count(*) filter (where ${condition})`;
-}

@@ -1,5 +1,6 @@
 import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
+import { countWhere } from '@/database/aggregates';
 import { containsText, matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { bills } from '@/database/tables/bills';
@@ -8,7 +9,7 @@ import type { DatabaseReader, MemberContext } from '@/database/types';
 import { compareBillsByAge } from '@/domain/dues';
 import { BILL_STATUSES, type CalendarDate, type Farmer, type MinorUnits } from '@/domain/records';
 
-import { countBills, isOpen, isOverdue, sumBalances } from './conditions';
+import { isOpen, isOverdue, sumBalances } from './conditions';
 import { LATEST_BILLS_FIRST } from './ordering';
 
 const NOT_PAID_STATUSES = BILL_STATUSES.filter((status) => status !== 'paid');
@@ -77,9 +78,9 @@ export async function countBillsByFilter(
     .select({
       all: sql<number>`${totalCount}`,
       notPaid: count(),
-      unpaid: countBills(eq(bills.status, 'unpaid')),
-      overdue: countBills(isOverdue(today)),
-      partial: countBills(eq(bills.status, 'partial')),
+      unpaid: countWhere(eq(bills.status, 'unpaid')),
+      overdue: countWhere(isOverdue(today)),
+      partial: countWhere(eq(bills.status, 'partial')),
     })
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))
@@ -106,7 +107,7 @@ export async function getOutstandingSummary(
     .select({
       balance: sumBalances(),
       overdueBalance: sumBalances(isOverdue(today)),
-      overdueCount: countBills(isOverdue(today)),
+      overdueCount: countWhere(isOverdue(today)),
     })
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))

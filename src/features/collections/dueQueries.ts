@@ -1,10 +1,11 @@
 import { asc, desc, eq, gt, sql } from 'drizzle-orm';
 
+import { countWhere } from '@/database/aggregates';
 import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
 import type { MemberContext } from '@/database/types';
 import type { CalendarDate, Farmer, MinorUnits } from '@/domain/records';
-import { countBills, isOpen, isOverdue, sumBalances } from '@/features/bills/conditions';
+import { isOpen, isOverdue, sumBalances } from '@/features/bills/conditions';
 
 export type DueOrder = 'amount' | 'age';
 
@@ -24,7 +25,7 @@ export function listFarmerDues(
 ): Promise<FarmerDue[]> {
   const { id, name, plotName, village, phone, lastRemindedAt } = farmers;
   const overdueBalance = sumBalances(isOverdue(today));
-  const overdueCount = countBills(isOverdue(today));
+  const overdueCount = countWhere(isOverdue(today));
   const earliestDueDate = sql<CalendarDate>`min(${bills.dueDate})`;
   const sortTerms =
     order === 'amount'

@@ -6,10 +6,9 @@ import { findRecord } from '@/database/rows';
 import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
 import type { MemberContext } from '@/database/types';
-import { groupBy } from '@/domain/groupBy';
 import type { MinorUnits } from '@/domain/records';
 import { sumBalances } from '@/features/bills/conditions';
-import { getActiveCycle, listActiveCycles, type CycleRow } from '@/features/seasons/queries';
+import { getActiveCycle, getActiveCyclesByFarmer, type CycleRow } from '@/features/seasons/queries';
 
 export type FarmerRow = RecordRow<'farmer'>;
 
@@ -35,11 +34,10 @@ export async function searchFarmers(
     .orderBy(farmers.sortKey, farmers.id)
     .limit(limit);
   const farmerIds = rows.map((farmer) => farmer.id);
-  const cycles = await listActiveCycles(context.database, farmerIds);
-  const cyclesByFarmer = groupBy(cycles, (cycle) => cycle.farmerId);
+  const cyclesByFarmer = await getActiveCyclesByFarmer(context.database, farmerIds);
   return rows.map((farmer) => ({
     farmer,
-    activeCycle: cyclesByFarmer.get(farmer.id)?.[0] ?? null,
+    activeCycle: cyclesByFarmer.get(farmer.id) ?? null,
   }));
 }
 

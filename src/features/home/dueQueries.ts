@@ -5,10 +5,9 @@ import { seasonCycles } from '@/database/tables/seasonCycles';
 import { visits } from '@/database/tables/visits';
 import type { MemberContext } from '@/database/types';
 import { addDays, getDayBounds } from '@/domain/dates';
-import { groupBy } from '@/domain/groupBy';
 import type { CalendarDate, Farmer, Instant } from '@/domain/records';
 import type { CycleAnchor } from '@/domain/seasons';
-import { listActiveCycles } from '@/features/seasons/queries';
+import { getActiveCyclesByFarmer } from '@/features/seasons/queries';
 
 /** A farmer is due from this many days before the last date of their schedule. */
 export const DUE_LEAD_DAY_COUNT = 3;
@@ -69,7 +68,6 @@ export async function listDueFarmers(
     .limit(limit);
 
   const farmerIds = rows.map((row) => row.farmer.id);
-  const cycles = await listActiveCycles(database, farmerIds);
-  const cyclesByFarmer = groupBy(cycles, (cycle) => cycle.farmerId);
-  return rows.map((row) => ({ ...row, cycle: cyclesByFarmer.get(row.farmer.id)?.[0] ?? null }));
+  const cyclesByFarmer = await getActiveCyclesByFarmer(database, farmerIds);
+  return rows.map((row) => ({ ...row, cycle: cyclesByFarmer.get(row.farmer.id) ?? null }));
 }

@@ -1,5 +1,6 @@
 import { and, count, desc, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 
+import { sumColumn } from '@/database/aggregates';
 import { bills } from '@/database/tables/bills';
 import { consultancies } from '@/database/tables/consultancies';
 import { farmers } from '@/database/tables/farmers';
@@ -19,7 +20,6 @@ import { sumBalances } from '@/features/bills/conditions';
 import { matchesMember } from '@/features/calendar/conditions';
 
 import { isCollectedPayment, isOpenBill, type ReportFilter } from './conditions';
-import { sumColumn } from './queries';
 
 export interface MemberCollection {
   memberId: string;

@@ -1,6 +1,7 @@
 /** Every query joins farmers, as the lists do, because a record can arrive before its farmer. */
-import { and, count, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 
+import { countWhere, sumColumn } from '@/database/aggregates';
 import { bills } from '@/database/tables/bills';
 import { consultancies } from '@/database/tables/consultancies';
 import { farmers } from '@/database/tables/farmers';
@@ -13,7 +14,7 @@ import type { DatabaseReader, MemberContext } from '@/database/types';
 import { listMonths, type CalendarMonth } from '@/domain/dates';
 import { sumAmounts } from '@/domain/money';
 import type { CalendarDate, MinorUnits } from '@/domain/records';
-import { countBills, isOverdue, sumBalances } from '@/features/bills/conditions';
+import { isOverdue, sumBalances } from '@/features/bills/conditions';
 
 import {
   isActiveConsultancy,
@@ -48,19 +49,14 @@ export interface Report {
   topProducts: TopProduct[];
 }
 
-/** No rows give 0. */
-export function sumColumn(column: Column): SQL<MinorUnits> {
-  return sql<MinorUnits>`coalesce(sum(${column}), 0)`;
-}
-
 async function countVisits(
   reader: DatabaseReader,
   filter: ReportFilter,
 ): Promise<Pick<Figures, 'visits' | 'calls'>> {
   const [counts] = await reader
     .select({
-      visits: sql<number>`count(*) filter (where ${eq(visits.visitType, 'field')})`,
-      calls: sql<number>`count(*) filter (where ${eq(visits.visitType, 'call')})`,
+      visits: countWhere(eq(visits.visitType, 'field')),
+      calls: countWhere(eq(visits.visitType, 'call')),
     })
     .from(visits)
     .innerJoin(farmers, eq(farmers.id, visits.farmerId))
@@ -86,7 +82,7 @@ async function sumBills(
     .select({
       billed: sumColumn(bills.total),
       outstanding: sumBalances(),
-      overdue: countBills(isOverdue(today)),
+      overdue: countWhere(isOverdue(today)),
     })
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))

@@ -5,6 +5,7 @@ import type { RecordRow } from '@/database/entities';
 import { findRecord } from '@/database/rows';
 import { seasonCycles } from '@/database/tables/seasonCycles';
 import type { DatabaseReader, MemberContext } from '@/database/types';
+import { groupBy } from '@/domain/groupBy';
 import type { Farmer } from '@/domain/records';
 
 export type CycleRow = RecordRow<'seasonCycle'>;
@@ -19,6 +20,18 @@ export function listActiveCycles(
     .from(seasonCycles)
     .where(and(isAnyOf(seasonCycles.farmerId, farmerIds), eq(seasonCycles.status, 'active')))
     .orderBy(desc(seasonCycles.updatedAt));
+}
+
+/** Omits the farmers who have no active cycle. */
+export async function getActiveCyclesByFarmer(
+  reader: DatabaseReader,
+  farmerIds: readonly string[],
+): Promise<Map<string, CycleRow>> {
+  const cyclesByFarmer = groupBy(
+    await listActiveCycles(reader, farmerIds),
+    (cycle) => cycle.farmerId,
+  );
+  return new Map([...cyclesByFarmer].map(([farmerId, [cycle]]) => [farmerId, cycle]));
 }
 
 export async function getActiveCycle(
