@@ -150,4 +150,11 @@ describe('using a template', () => {
     await app.press('Use template');
     expect(await app.findByText('This visit has no season')).toBeOnTheScreen();
   });
+
+  test('offers to add the missing season', async () => {
+    const app = await openVisitForm(clinic);
+    await app.press('Use template');
+    await app.press('Add season');
+    expect(await app.findByLabelText('Season name')).toBeOnTheScreen();
+  });
 });
