@@ -31,7 +31,8 @@ export const scenes = [
       await capture('copy');
       await press(t('schedules.entry.add'));
       await capture('full', { isFullHeight: true });
-      await steps.scrollBy(-2000);
+      await fill(t('visits.observations'), 'Thrips on new flush in the east rows.');
+      await scrollToText(sample.products.neemOil.name);
       await capture();
       await press(t('schedules.line.add'));
       await capture('picker');
