@@ -60,7 +60,7 @@ test('acceptance 9: an offline visit is pending, then syncs and shows its photo 
 
   fieldApp.device.setOnline(true);
 
-  await waitUntil(() => expect(fieldApp.queryByText('Pending')).toBeNull());
+  await waitUntil(() => expect(fieldApp.queryByText('Pending')).not.toBeOnTheScreen());
   await openVisitOfToday(officeApp);
   expect(await officeApp.findByText(/Leafguard/)).toBeOnTheScreen();
   const thumbnail = await officeApp.findByTestId('photo-thumbnail');

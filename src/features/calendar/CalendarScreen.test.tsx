@@ -78,7 +78,7 @@ test("an admin filters the day to one consultant's visits", async () => {
   await app.press(/^Vikram Pawar/);
 
   await app.findByLabelText('Consultant: Vikram Pawar');
-  await waitUntil(() => expect(app.queryByText('Ramesh Patil')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('Ramesh Patil')).not.toBeOnTheScreen());
   expect(app.getByText('Sunita More')).toBeOnTheScreen();
 });
 

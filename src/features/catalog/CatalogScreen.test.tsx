@@ -129,7 +129,7 @@ test('a deactivated product stays in the tree, where an admin reactivates it', a
   await app.press('Actions for product Sulphur');
   await app.press('Reactivate');
 
-  await waitUntil(() => expect(app.queryByText('Inactive')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('Inactive')).not.toBeOnTheScreen());
 });
 
 test('an admin opens the catalog import from the menu', async () => {

@@ -109,7 +109,7 @@ test('a draft is discarded after confirmation', async () => {
   await app.press('Discard');
 
   await app.findByText('Draft discarded');
-  await waitUntil(() => expect(app.queryByText('Unfinished farmer')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('Unfinished farmer')).not.toBeOnTheScreen());
 });
 
 test("the admin's checklist marks the steps that are complete", async () => {
@@ -134,7 +134,7 @@ test('the first sync shows a skeleton instead of an empty day', async () => {
   await signIn(app, admin);
   await hold.reached;
 
-  await waitUntil(() => expect(app.queryByText('No visits today')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('No visits today')).not.toBeOnTheScreen());
   expect(app.getByLabelText('Loading')).toBeOnTheScreen();
 
   hold.release();

@@ -87,7 +87,7 @@ describe('invitations', () => {
     await runConfirmedAction(app, /^Meera Kulkarni/, 'Revoke invitation');
 
     await app.findByText('Invitation revoked');
-    await waitUntil(() => expect(app.queryByText(email)).toBeNull());
+    await waitUntil(() => expect(app.queryByText(email)).not.toBeOnTheScreen());
   });
 });
 

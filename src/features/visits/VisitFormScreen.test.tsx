@@ -56,7 +56,7 @@ test('failure case 21: pressing Save twice quickly stores one visit', async () =
   fireEvent.press(saveButton);
 
   await app.findByRole('heading', { name: 'Visit' });
-  await waitUntil(() => expect(app.queryByText('Pending')).toBeNull());
+  await waitUntil(() => expect(app.queryByText('Pending')).not.toBeOnTheScreen());
   expect(await fetchServerRecords(consultant, 'visit')).toHaveLength(1);
 });
 
