@@ -33,6 +33,7 @@ export const scenes = [
       await capture('full', { isFullHeight: true });
       await fill(t('visits.observations'), 'Thrips on new flush in the east rows.');
       await scrollToText(sample.products.neemOil.name);
+      await steps.scrollBy(-42);
       await capture();
       await press(t('schedules.line.add'));
       await capture('picker');
