@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { farmerShares } from '@/database/tables/farmerShares';
 import type { DatabaseReader, MemberContext } from '@/database/types';
 import { canManageFarmer, type Actor } from '@/domain/permissions';
-import type { Farmer, Member } from '@/domain/records';
+import type { Farmer } from '@/domain/records';
 import { readActor } from '@/features/team/actors';
 import { runWrite, type Writer } from '@/sync/writer';
 
