@@ -33,7 +33,7 @@ function RemovedState(): ReactElement {
       illustration="removed"
       title={t('common.removed.title')}
       message={t('common.removed.message')}
-      action={{ label: t('common.removed.action'), onPress: () => navigation.goBack() }}
+      action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
     />
   );
 }

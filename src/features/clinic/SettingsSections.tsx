@@ -43,7 +43,15 @@ export function ProfileSection(settings: ClinicSettings): ReactElement {
           label={t('clinic.profile.phone')}
           value={formatPhone(phone) || t('clinic.notSet')}
         />
-        <ValueRow label={t('clinic.profile.color')} value={primaryColor} />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <ValueRow label={t('clinic.profile.color')} value={primaryColor} />
+          </View>
+          <View
+            className="h-5 w-5 rounded-full border border-outline"
+            style={{ backgroundColor: primaryColor }}
+          />
+        </View>
       </Card>
       <PdfHeaderPreview {...settings} />
     </View>

@@ -16,6 +16,7 @@ import { getOutstandingSummary, type OutstandingSummary } from '@/features/bills
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/services/context';
+import type { RootScreenProps } from '@/navigation/routes';
 import { useSyncEngine, useSyncState } from '@/session/hooks';
 import { useLocalQuery, usePagedQuery } from '@/store/useLocalQuery';
 
@@ -67,7 +68,7 @@ function OverdueTotal({ summary, freshness }: OverdueTotalProps): ReactElement {
   );
 }
 
-export function CollectDuesScreen(): ReactElement {
+export function CollectDuesScreen({ navigation }: RootScreenProps<'CollectDues'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const engine = useSyncEngine();
@@ -113,6 +114,7 @@ export function CollectDuesScreen(): ReactElement {
               illustration="done"
               title={t('collections.dues.emptyTitle')}
               message={t('collections.dues.emptyMessage')}
+              action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
             />
           )
         }

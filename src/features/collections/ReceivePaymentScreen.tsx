@@ -83,6 +83,7 @@ function ReceivePaymentForm(props: ReceivePaymentFormProps): ReactElement {
           illustration="done"
           title={t('collections.receive.nothingDue')}
           message={t('collections.receive.nothingDueMessage', { name })}
+          action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
         />
       </StackScreen>
     );

@@ -33,7 +33,10 @@ function RecordList({ figure, ...props }: RecordListProps & { figure: Figure }):
 }
 
 /** Lists the records behind one figure of Reports, below the figure's definition. */
-export function ReportRecordsScreen({ route }: RootScreenProps<'ReportRecords'>): ReactElement {
+export function ReportRecordsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ReportRecords'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { figure, filter } = route.params;
@@ -59,6 +62,7 @@ export function ReportRecordsScreen({ route }: RootScreenProps<'ReportRecords'>)
             illustration="reports"
             title={t('reports.empty.title')}
             message={t('reports.empty.message')}
+            action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
           />
         }
       />

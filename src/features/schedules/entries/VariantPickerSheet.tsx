@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,7 @@ export function VariantPickerSheet({
 }: VariantPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatNameAndPack } = useScheduleText();
+  const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(searchAvailableVariants, { searchText });
@@ -34,6 +36,10 @@ export function VariantPickerSheet({
     ]);
     return { value: path.variant.id, label: name, description };
   });
+  const newProductAction = {
+    label: t('catalog.add.product'),
+    onPress: () => navigation.navigate('ProductForm', {}),
+  };
   return (
     <PickerSheet
       isOpen
@@ -47,6 +53,7 @@ export function VariantPickerSheet({
           illustration="catalog"
           title={t('schedules.picker.emptyTitle')}
           message={t(isAdmin ? 'schedules.picker.emptyAdmin' : 'schedules.picker.emptyConsultant')}
+          action={isAdmin ? newProductAction : undefined}
         />
       }
       onSearchChange={setSearchText}
