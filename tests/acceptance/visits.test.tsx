@@ -55,7 +55,7 @@ test('acceptance 9: an offline visit is pending, then syncs and shows its photo 
   await fieldApp.findByRole('button', { name: 'Photo 1' });
   await fieldApp.press('Save');
   await fieldApp.findByRole('heading', { name: 'Visit' });
-  expect(fieldApp.getByText('Pending')).toBeOnTheScreen();
+  expect(await fieldApp.findByText('Pending')).toBeOnTheScreen();
   expect(await fetchServerRecords(admin, 'visit')).toEqual([]);
 
   fieldApp.device.setOnline(true);
