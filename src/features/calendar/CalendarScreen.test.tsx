@@ -79,7 +79,7 @@ test("an admin filters the day to one consultant's visits", async () => {
 
   await app.findByLabelText('Consultant: Vikram Pawar');
   await waitUntil(() => expect(app.queryByText('Ramesh Patil')).not.toBeOnTheScreen());
-  expect(app.getByText('Sunita More')).toBeOnTheScreen();
+  expect(await app.findByText('Sunita More')).toBeOnTheScreen();
 });
 
 test('a consultant gets no consultant filter', async () => {

@@ -58,7 +58,7 @@ test('entered figures give the total', async () => {
   await app.press('Use these figures');
 
   await app.findByRole('button', { name: 'Change figures' });
-  expect(app.getByText('1.6 L')).toBeOnTheScreen();
+  expect(await app.findByText('1.6 L')).toBeOnTheScreen();
 });
 
 test('invalid text keeps the sheet open, with its error and no stale total', async () => {
