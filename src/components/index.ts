@@ -46,3 +46,4 @@ export { EmptyState } from './states/EmptyState';
 export { QueryState } from './states/QueryState';
 export { ScreenLoader } from './states/ScreenLoader';
 export { Skeleton } from './states/Skeleton';
+export { useGoBackAction } from './states/useGoBackAction';

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 import { Skeleton, type SkeletonShape } from './Skeleton';
+import { useGoBackAction } from './useGoBackAction';
 
 export interface Query<Data> {
   /** Undefined while loading. Null when the record no longer exists. */
@@ -27,13 +27,13 @@ interface QueryStateProps<Data> extends QueryStateOptions {
 
 function RemovedState(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackAction = useGoBackAction();
   return (
     <EmptyState
       illustration="removed"
       title={t('common.removed.title')}
       message={t('common.removed.message')}
-      action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+      action={goBackAction}
     />
   );
 }

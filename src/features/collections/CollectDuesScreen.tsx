@@ -11,12 +11,12 @@ import {
   Skeleton,
   StackScreen,
   Text,
+  useGoBackAction,
 } from '@/components';
 import { getOutstandingSummary, type OutstandingSummary } from '@/features/bills/queries';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/services/context';
-import type { RootScreenProps } from '@/navigation/routes';
 import { useSyncEngine, useSyncState } from '@/session/hooks';
 import { useLocalQuery, usePagedQuery } from '@/store/useLocalQuery';
 
@@ -68,7 +68,8 @@ function OverdueTotal({ summary, freshness }: OverdueTotalProps): ReactElement {
   );
 }
 
-export function CollectDuesScreen({ navigation }: RootScreenProps<'CollectDues'>): ReactElement {
+export function CollectDuesScreen(): ReactElement {
+  const goBackAction = useGoBackAction();
   const { t } = useTranslation();
   const today = useToday();
   const engine = useSyncEngine();
@@ -114,7 +115,7 @@ export function CollectDuesScreen({ navigation }: RootScreenProps<'CollectDues'>
               illustration="done"
               title={t('collections.dues.emptyTitle')}
               message={t('collections.dues.emptyMessage')}
-              action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+              action={goBackAction}
             />
           )
         }

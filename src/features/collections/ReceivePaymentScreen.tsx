@@ -14,6 +14,7 @@ import {
   Tag,
   Text,
   useToast,
+  useGoBackAction,
 } from '@/components';
 import type { MemberContext } from '@/database/types';
 import { getOutstandingBalance } from '@/domain/bills';
@@ -51,6 +52,7 @@ function ReceivePaymentForm(props: ReceivePaymentFormProps): ReactElement {
   const { t } = useTranslation();
   const context = useMemberContext();
   const navigation = useNavigation<ScreenProps['navigation']>();
+  const goBackAction = useGoBackAction();
   const format = useFormat();
   const today = useToday();
   const showToast = useToast();
@@ -83,7 +85,7 @@ function ReceivePaymentForm(props: ReceivePaymentFormProps): ReactElement {
           illustration="done"
           title={t('collections.receive.nothingDue')}
           message={t('collections.receive.nothingDueMessage', { name })}
-          action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+          action={goBackAction}
         />
       </StackScreen>
     );

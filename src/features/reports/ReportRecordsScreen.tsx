@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, StackScreen, Text } from '@/components';
+import { Card, EmptyState, StackScreen, Text, useGoBackAction } from '@/components';
 import { joinParts } from '@/domain/text';
 import { listMembers } from '@/features/team/queries';
 import { useFormat } from '@/hooks/useFormat';
@@ -33,10 +33,8 @@ function RecordList({ figure, ...props }: RecordListProps & { figure: Figure }):
 }
 
 /** Lists the records behind one figure of Reports, below the figure's definition. */
-export function ReportRecordsScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ReportRecords'>): ReactElement {
+export function ReportRecordsScreen({ route }: RootScreenProps<'ReportRecords'>): ReactElement {
+  const goBackAction = useGoBackAction();
   const { t } = useTranslation();
   const format = useFormat();
   const { figure, filter } = route.params;
@@ -62,7 +60,7 @@ export function ReportRecordsScreen({
             illustration="reports"
             title={t('reports.empty.title')}
             message={t('reports.empty.message')}
-            action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+            action={goBackAction}
           />
         }
       />
