@@ -6,6 +6,7 @@ import { colors, shadows } from '@/theme/tokens';
 import { GradientFill } from '../display/GradientFill';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useToastClearance } from '../overlays/floatingButtonContext';
 import { Touchable, type PressHandler } from './Touchable';
 
 const VARIANTS = {
@@ -87,6 +88,7 @@ export function Button({
 
 /** Place it last in a screen, and give the screen's list `hasFloatingButton`. */
 export function FloatingButton({ icon = 'plus', ...action }: Action): ReactElement {
+  useToastClearance();
   return (
     <View className="absolute bottom-[22px] right-gutter">
       <Button icon={icon} className="pr-5" {...action} />

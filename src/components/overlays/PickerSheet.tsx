@@ -9,9 +9,12 @@ import { Icon } from '../display/Icon';
 import { ListRow } from '../display/ListRow';
 import { PagedList, type PagedQuery } from '../layout/PagedList';
 import { EmptyState } from '../states/EmptyState';
-import type { SheetProps } from './BottomSheet';
+import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
+
+/** An array of up to this many options needs no search. */
+const MAX_SHORT_LIST_LENGTH = 7;
 
 export interface PickerOption {
   value: string;
@@ -42,18 +45,50 @@ function matchesSearch({ label, description = '' }: PickerOption, searchText: st
   return `${label} ${description}`.toLowerCase().includes(searchText.trim().toLowerCase());
 }
 
-function PickerList<Option extends PickerOption>({
-  options,
-  onSearchChange,
-  searchPlaceholder,
-  isSearchHidden = false,
+function NoOptionsState(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyState isCompact illustration="search" title={t('common.noOptions')} />;
+}
+
+function OptionRow<Option extends PickerOption>({
+  option,
+  hasDivider,
   hasAvatars,
-  empty,
-  action,
   selectedValue,
   onSelect,
   onClose,
-}: PickerSheetProps<Option>): ReactElement {
+}: PickerSheetProps<Option> & { option: Option; hasDivider?: boolean }): ReactElement {
+  return (
+    <ListRow
+      title={option.label}
+      subtitle={option.description}
+      leading={hasAvatars && <Avatar name={option.label} />}
+      trailing={option.value === selectedValue && <Icon name="check" color="primary" />}
+      hasDivider={hasDivider}
+      onPress={() => {
+        onClose();
+        return onSelect(option);
+      }}
+    />
+  );
+}
+
+function ActionButton({ action, onClose }: { action: Action; onClose: () => void }): ReactElement {
+  return (
+    <Button
+      {...action}
+      variant="outlined"
+      className="flex-1"
+      onPress={() => {
+        onClose();
+        return action.onPress();
+      }}
+    />
+  );
+}
+
+function PagedOptions<Option extends PickerOption>(props: PickerSheetProps<Option>): ReactElement {
+  const { options, onSearchChange, searchPlaceholder, isSearchHidden, empty, action } = props;
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const reportSearch = useEffectEvent((text: string) => onSearchChange?.(text));
@@ -79,53 +114,63 @@ function PickerList<Option extends PickerOption>({
         <PagedList
           query={query}
           searchText={searchText}
-          empty={
-            empty ?? <EmptyState isCompact illustration="search" title={t('common.noOptions')} />
-          }
+          empty={empty ?? <NoOptionsState />}
           getKey={(option) => option.value}
-          renderItem={(option) => (
-            <ListRow
-              title={option.label}
-              subtitle={option.description}
-              leading={hasAvatars && <Avatar name={option.label} />}
-              trailing={option.value === selectedValue && <Icon name="check" color="primary" />}
-              onPress={() => {
-                onClose();
-                return onSelect(option);
-              }}
-            />
-          )}
+          renderItem={(option) => <OptionRow {...props} option={option} />}
         />
       </View>
       {action && (
-        <Button
-          {...action}
-          variant="outlined"
-          className="mx-gutter my-3"
-          onPress={() => {
-            onClose();
-            return action.onPress();
-          }}
-        />
+        <View className="flex-row px-gutter py-3">
+          <ActionButton action={action} onClose={props.onClose} />
+        </View>
       )}
     </>
   );
 }
 
-/** A searchable list that closes itself, then reports the pressed option. */
+function ContentHeightPicker<Option extends PickerOption>(
+  props: PickerSheetProps<Option> & { options: readonly Option[] },
+): ReactElement {
+  const { title, subtitle, options, empty, action, onClose } = props;
+  return (
+    <BottomSheet
+      isOpen
+      title={title}
+      subtitle={subtitle}
+      footer={action && <ActionButton action={action} onClose={onClose} />}
+      onClose={onClose}
+    >
+      <View>
+        {options.length === 0 && (empty ?? <NoOptionsState />)}
+        {options.map((option, index) => (
+          <OptionRow
+            key={option.value}
+            {...props}
+            option={option}
+            hasDivider={index < options.length - 1}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
+
+/**
+ * A list that closes itself, then reports the pressed option. An array without a search field takes
+ * the height of its rows. Any other list takes the full height, so that typing does not resize it.
+ */
 export function PickerSheet<Option extends PickerOption>(
   props: PickerSheetProps<Option>,
 ): ReactElement | null {
-  if (!props.isOpen) return null;
+  const { isOpen, options, isSearchHidden, title, subtitle, onClose } = props;
+  if (!isOpen) return null;
+  if ('length' in options && (isSearchHidden || options.length <= MAX_SHORT_LIST_LENGTH)) {
+    return <ContentHeightPicker {...props} options={options} />;
+  }
   return (
-    <Overlay onDismiss={props.onClose}>
-      <SheetPanel
-        isFullHeight
-        title={props.title}
-        subtitle={props.subtitle}
-        onDismiss={props.onClose}
-      >
-        <PickerList {...props} />
+    <Overlay onDismiss={onClose}>
+      <SheetPanel isFullHeight title={title} subtitle={subtitle} onDismiss={onClose}>
+        <PagedOptions {...props} />
       </SheetPanel>
     </Overlay>
   );

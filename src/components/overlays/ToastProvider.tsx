@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { FloatingButtonCountContext } from './floatingButtonContext';
 import { ToastContext, type ShowToast, type ToastTone } from './toastContext';
 
 const TONES = {
@@ -14,18 +15,21 @@ const TONES = {
   danger: { icon: 'alert-circle', className: 'bg-danger', durationMs: 6000 },
 } as const;
 
-/** Clears a footer or the tab bar, and is level with a floating button above the tab bar. */
-const BOTTOM_OFFSET = 83;
+/** Clears a footer, the tab bar, or a floating button on a screen with neither. */
+const BOTTOM_OFFSET = 86;
+/** Clears the tab bar and a floating button above it. */
+const RAISED_BOTTOM_OFFSET = 152;
 
 interface Toast {
   message: string;
   tone: ToastTone;
 }
 
-function ToastView({ message, tone }: Toast): ReactElement {
+function ToastView({ message, tone, isRaised }: Toast & { isRaised: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + (isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET);
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView testID="toast" style={[styles.container, { bottom }]}>
       <Animated.View entering={FadeInDown.duration(180)}>
         <View
           className={`mx-gutter min-h-14 flex-row items-center gap-2.5 rounded-card px-4 py-3 ${TONES[tone].className}`}
@@ -42,6 +46,7 @@ function ToastView({ message, tone }: Toast): ReactElement {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [floatingButtonCount, setFloatingButtonCount] = useState(0);
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
     setToast({ message, tone });
     AccessibilityInfo.announceForAccessibility(message);
@@ -56,8 +61,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={showToast}>
       <View className="flex-1">
-        {children}
-        {toast && <ToastView {...toast} />}
+        <FloatingButtonCountContext value={setFloatingButtonCount}>
+          {children}
+        </FloatingButtonCountContext>
+        {toast && <ToastView {...toast} isRaised={floatingButtonCount > 0} />}
       </View>
     </ToastContext>
   );

@@ -1,19 +1,29 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 
-import { Button } from '../controls/Button';
+import { Button, FloatingButton } from '../controls/Button';
 import { BottomSheet } from './BottomSheet';
 import { useConfirm } from './confirmContext';
 import { PickerSheet } from './PickerSheet';
+import { useToast } from './toastContext';
 import { UiProvider } from './UiProvider';
 
 const FARMERS = [
   { value: '1', label: 'Ramesh Patil', description: 'Sangola' },
   { value: '2', label: 'Sunita More', description: 'Atpadi' },
 ];
+const MANY_FARMERS = [
+  ...FARMERS,
+  ...Array.from({ length: 6 }, (_, index) => ({
+    value: `other-${index}`,
+    label: `Farmer ${index}`,
+    description: 'Jat',
+  })),
+];
 
-function PaymentSheet({ isDirty = false }) {
+function PaymentSheet({ isDirty = false, farmers = FARMERS }) {
   const [isOpen, setIsOpen] = useState(true);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [farmerName, setFarmerName] = useState('Choose farmer');
@@ -23,7 +33,7 @@ function PaymentSheet({ isDirty = false }) {
       <PickerSheet
         title="Farmer"
         isOpen={isPickerOpen}
-        options={FARMERS}
+        options={farmers}
         onSelect={(option) => setFarmerName(option.label)}
         onClose={() => setIsPickerOpen(false)}
       />
@@ -113,21 +123,75 @@ describe('BottomSheet', () => {
 });
 
 describe('PickerSheet', () => {
-  beforeEach(async () => {
-    render(<PaymentSheet />, { wrapper: UiProvider });
+  async function openPicker(farmers: typeof FARMERS) {
+    render(<PaymentSheet farmers={farmers} />, { wrapper: UiProvider });
     await pressButton('Choose farmer');
-  });
+  }
 
-  test('searches the descriptions of its options', () => {
+  test('searches the descriptions of a long list', async () => {
+    await openPicker(MANY_FARMERS);
+
     fireEvent.changeText(screen.getByLabelText('Search'), 'atpadi');
 
     expect(screen.getByText('Sunita More')).toBeOnTheScreen();
     expect(screen.queryByText('Ramesh Patil')).toBeNull();
   });
 
-  test('returns the pressed option to the sheet below', async () => {
+  test('has no search field for a short list', async () => {
+    await openPicker(FARMERS);
+
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
+  test('takes only the height of a short list', async () => {
+    await openPicker(FARMERS);
+
+    expect(screen.getByLabelText('Farmer')).toHaveStyle({ flexGrow: 0 });
+  });
+
+  test.each([
+    ['short', FARMERS],
+    ['long', MANY_FARMERS],
+  ])('returns the pressed option of a %s list to the sheet below', async (_name, farmers) => {
+    await openPicker(farmers);
+
     await pressButton(/Sunita More/);
 
     expect(screen.getByRole('button', { name: 'Sunita More' })).toBeOnTheScreen();
+  });
+});
+
+describe('a toast on a tab', () => {
+  function TabContent({ hasFloatingButton = false }) {
+    const showToast = useToast();
+    return (
+      <BottomTabBarHeightContext value={66}>
+        <Button label="Save" onPress={() => showToast('Saved')} />
+        {hasFloatingButton && <FloatingButton label="New farmer" onPress={jest.fn()} />}
+      </BottomTabBarHeightContext>
+    );
+  }
+
+  const getToastBottom = (): number =>
+    StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom;
+
+  test('rises when a floating button appears', async () => {
+    render(<TabContent />, { wrapper: UiProvider });
+    await pressButton('Save');
+    const initialBottom = getToastBottom();
+
+    screen.rerender(<TabContent hasFloatingButton />);
+
+    expect(getToastBottom()).toBeGreaterThan(initialBottom);
+  });
+
+  test('drops when the floating button leaves', async () => {
+    render(<TabContent hasFloatingButton />, { wrapper: UiProvider });
+    await pressButton('Save');
+    const initialBottom = getToastBottom();
+
+    screen.rerender(<TabContent />);
+
+    expect(getToastBottom()).toBeLessThan(initialBottom);
   });
 });
