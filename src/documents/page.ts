@@ -3,7 +3,7 @@ import { getTextColorOn, isHexColor } from '@/domain/colors';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { formatPhone } from '@/domain/phones';
 import type { Clinic, Farmer } from '@/domain/records';
-import { createFileName, joinParts } from '@/domain/text';
+import { attachSeparators, createFileName, joinParts } from '@/domain/text';
 import { colors } from '@/theme/tokens';
 
 import type { DocumentInput, Locale, PdfDocument } from './context';
@@ -83,7 +83,10 @@ export function createPdfDocument(input: DocumentInput, locale: Locale, page: Pa
         </footer>
       </body>
     </html>`;
-  return { html: document.markup, fileName: createFileName(page.fileNameParts, 'pdf') };
+  return {
+    html: attachSeparators(document.markup),
+    fileName: createFileName(page.fileNameParts, 'pdf'),
+  };
 }
 
 export function renderDetail(text: string | false | null): HtmlValue {

@@ -5,6 +5,11 @@ export function joinParts(parts: readonly (string | null | undefined | false)[])
   return parts.filter(Boolean).join(' · ');
 }
 
+/** For display: a no-break space before each "·" keeps a wrapped line from starting with it. */
+export function attachSeparators(text: string): string {
+  return text.replaceAll(' · ', '\u00A0· ');
+}
+
 /**
  * Joins the parts with "-" and keeps only letters and digits, so that "GV/27/1" names no directory.
  * The length leaves room for 4 bytes per character within a file system's 255.

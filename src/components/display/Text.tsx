@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { attachSeparators } from '@/domain/text';
 import { colors, type ColorName } from '@/theme/tokens';
 import { fontFamilies, textVariants, type FontWeight, type TextVariant } from '@/theme/typography';
 
@@ -15,6 +16,7 @@ export function Text({
   color = variant === 'secondary' ? 'secondary' : 'foreground',
   weight,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const fontFamily = weight ? fontFamilies[weight] : textVariants[variant].fontFamily;
@@ -22,6 +24,8 @@ export function Text({
     <NativeText
       style={[{ ...textVariants[variant], fontFamily, color: colors[color] }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? attachSeparators(children) : children}
+    </NativeText>
   );
 }
