@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import type { Browser } from 'playwright-core';
+
+import { embedFontFaces, type FontFace } from '../../src/services/fontFaces';
 
 const RENDER_SCALE = 2;
 
@@ -10,11 +14,23 @@ export interface PdfContent {
   imageCount: number;
 }
 
-/** Prints as a phone's web view does: A4 unless the page says otherwise, and with no network. */
+/** Returns what readPrintFonts returns on a phone. */
+function readFontFaces(): FontFace[] {
+  return [
+    { weight: 400, path: '400Regular/Mukta_400Regular.ttf' },
+    { weight: 700, path: '700Bold/Mukta_700Bold.ttf' },
+  ].map(({ weight, path }) => ({
+    family: 'Mukta',
+    weight,
+    base64: readFileSync(require.resolve(`@expo-google-fonts/mukta/${path}`), 'base64'),
+  }));
+}
+
+/** Prints as a phone does: with the app's fonts, on A4 unless the page says otherwise, offline. */
 export async function printHtmlToPdf(browser: Browser, html: string): Promise<Buffer> {
   const page = await browser.newPage({ offline: true });
   try {
-    await page.setContent(html);
+    await page.setContent(embedFontFaces(html, readFontFaces()));
     return await page.pdf({ format: 'A4', preferCSSPageSize: true, printBackground: true });
   } finally {
     await page.close();

@@ -4,6 +4,7 @@ import { calculateTotalQuantity, isWaterBasis } from '@/domain/purchases';
 import type { Instruction, PrescriptionLine, SeasonCycle, Visit } from '@/domain/records';
 import { groupSchedule, type LineGroup, type ScheduleDay } from '@/domain/schedule';
 import { getDayNumber } from '@/domain/seasons';
+import { joinParts } from '@/domain/text';
 
 import type { Locale } from './context';
 import { html, type Html, type HtmlValue } from './html';
@@ -70,48 +71,47 @@ function renderInstructionRow({ text }: Instruction, { t }: Locale): Html {
     <td colspan="2"><span class="multiline">${text}</span></td>`;
 }
 
-function renderDayRows(day: ScheduleDay, input: ScheduleInput, locale: Locale): Html[] {
-  const { format } = locale;
+function renderDayTable(day: ScheduleDay, input: ScheduleInput, locale: Locale): Html {
+  const { t, format } = locale;
+  const dayNumber = input.cycle && format.formatDayNumber(getDayNumber(input.cycle, day.date));
+  const hasProducts = day.groups.length > 0;
   const rows = [
     ...day.groups.flatMap((group) => renderGroupRows(group, input, locale)),
     ...day.instructions.map((instruction) => renderInstructionRow(instruction, locale)),
   ];
-  const dateCell = html`<td rowspan="${rows.length}">
-    <b>${format.formatWeekdayDate(day.date)}</b>
-    ${renderDetail(input.cycle && format.formatDayNumber(getDayNumber(input.cycle, day.date)))}
-  </td>`;
-  return rows.map(
-    (cells, index) =>
-      html`<tr>
-        ${index === 0 && dateCell}${cells}
-      </tr>`,
-  );
+  return html`<table class="schedule">
+    <thead>
+      <tr>
+        <th width="31%" class="date">
+          ${joinParts([format.formatWeekdayDate(day.date), dayNumber])}
+        </th>
+        <th width="39%">${hasProducts && t('visit.product')}</th>
+        <th width="30%" class="end">${hasProducts && t('visit.dose')}</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(
+        (cells) =>
+          html`<tr>
+            ${cells}
+          </tr>`,
+      )}
+    </tbody>
+  </table>`;
 }
 
-/** Prints one unbreakable table per date, because iOS splits the rows of a long table. */
+/**
+ * Prints one unbreakable table per date, each with its own heading row, because iOS splits the rows
+ * of a long table and does not repeat its heading.
+ */
 export function renderSchedule(input: ScheduleInput, locale: Locale): HtmlValue {
-  const { t } = locale;
-  const headerRow = html`<tr>
-    <th>${t('date')}</th>
-    <th>${t('visit.method')}</th>
-    <th>${t('visit.product')}</th>
-    <th class="end">${t('visit.dose')}</th>
-  </tr>`;
   return groupSchedule(input.visit)
     .flatMap(splitLongDay)
     .map(
       (day, index) =>
         html`<div class="unbroken">
-          ${index === 0 && html`<h2>${t('visit.schedule')}</h2>`}
-          <table class="schedule">
-            <colgroup>
-              <col width="18%" />
-              <col width="19%" />
-              <col width="35%" />
-              <col width="28%" />
-            </colgroup>
-            ${index === 0 && headerRow} ${renderDayRows(day, input, locale)}
-          </table>
+          ${index === 0 && html`<h2>${locale.t('visit.schedule')}</h2>`}
+          ${renderDayTable(day, input, locale)}
         </div>`,
     );
 }

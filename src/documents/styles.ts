@@ -30,7 +30,7 @@ export function renderStyles(brandColor: string): Html {
     body {
       color: var(--text);
       font:
-        16px/1.45 Mukta,
+        17px/1.4 Mukta,
         'Noto Sans',
         Roboto,
         -apple-system,
@@ -39,6 +39,8 @@ export function renderStyles(brandColor: string): Html {
         sans-serif;
       overflow-wrap: anywhere;
       padding: 0 1px;
+      /* Mukta's space is so narrow that "1 L" would read as "1L". */
+      word-spacing: 0.08em;
       -webkit-print-color-adjust: exact;
       print-color-adjust: exact;
     }
@@ -48,18 +50,18 @@ export function renderStyles(brandColor: string): Html {
     }
     h1 {
       color: var(--brand-text);
-      font-size: 25px;
+      font-size: 26px;
       line-height: 1.35;
     }
     h2 {
       break-after: avoid;
-      font-size: 17px;
+      font-size: 19px;
       margin: 20px 0 6px;
     }
     small {
       color: var(--secondary);
       display: block;
-      font-size: 14px;
+      font-size: 15px;
       font-weight: 400;
     }
     header {
@@ -80,14 +82,15 @@ export function renderStyles(brandColor: string): Html {
     th,
     td {
       border-bottom: 1px solid var(--outline);
-      padding: 8px 10px;
+      padding: 7px 10px;
       text-align: left;
       vertical-align: top;
     }
     th {
       background: var(--brand-tint);
       color: var(--brand-text);
-      font-size: 15px;
+      font-size: 16px;
+      vertical-align: baseline;
     }
     tr,
     .row,
@@ -119,8 +122,12 @@ export function renderStyles(brandColor: string): Html {
       white-space: nowrap;
     }
     .schedule {
+      margin-bottom: 8px;
       table-layout: fixed;
-      border-bottom: 2px solid var(--outline);
+    }
+    .schedule .date {
+      color: var(--text);
+      font-size: 17px;
     }
     .section {
       margin-top: 20px;
@@ -129,7 +136,7 @@ export function renderStyles(brandColor: string): Html {
       white-space: pre-line;
     }
     .title {
-      font-size: 20px;
+      font-size: 21px;
       font-weight: 700;
     }
     .caption {
@@ -157,7 +164,7 @@ export function renderStyles(brandColor: string): Html {
       border: 1px solid;
       border-radius: 14px;
       display: inline-block;
-      font-size: 14px;
+      font-size: 15px;
       font-weight: 700;
       margin-top: 4px;
       padding: 1px 12px;
@@ -165,7 +172,7 @@ export function renderStyles(brandColor: string): Html {
     .notice {
       border: 1px solid;
       border-radius: 8px;
-      font-size: 14px;
+      font-size: 15px;
       font-weight: 700;
       margin-top: 14px;
       padding: 6px 12px;

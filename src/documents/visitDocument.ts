@@ -77,9 +77,11 @@ function renderPurchaseList({ visit, variantPaths }: ScheduleInput, locale: Loca
     const totalText = total ? format.formatQuantity(total) : hasTotals && t('visit.noTotal');
     return [getProductName(path, locale), path?.variant.packSize, totalText];
   });
-  return html`<h2>${t('visit.purchaseList')}</h2>
+  return html`<div class="unbroken">
+    <h2>${t('visit.purchaseList')}</h2>
     ${renderTable(columns, rows)}
-    <p class="caption">${renderDetail(usesInputs && formatPurchaseInputs(visit, locale))}</p>`;
+    <p class="caption">${renderDetail(usesInputs && formatPurchaseInputs(visit, locale))}</p>
+  </div>`;
 }
 
 export function createVisitDocument(input: VisitDocumentInput): PdfDocument {

@@ -7,6 +7,9 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('./files', () => ({
   moveToCache: async (_uri: string, fileName: string) => `file:///cache/${fileName}`,
 }));
+jest.mock('./printFonts', () => ({
+  readPrintFonts: async () => [{ family: 'Mukta', weight: 400, base64: 'AAEA' }],
+}));
 
 const printToFile = jest.mocked(printToFileAsync);
 const NEVER_SETTLED = new Promise<never>(() => {});
@@ -31,6 +34,12 @@ test('prints on A4 pages', async () => {
   await createPrinterWithTimers().printer.printToPdf('<p>Bill</p>', 'Bill.pdf');
 
   expect(printToFile).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+});
+
+test('embeds the fonts in the head of the page', async () => {
+  await createPrinterWithTimers().printer.printToPdf('<head></head><p>Bill</p>', 'Bill.pdf');
+
+  expect(printToFile.mock.calls[0]?.[0]?.html).toMatch(/Mukta.*base64,AAEA.*<\/head>/s);
 });
 
 test('returns the PDF under the requested name', async () => {

@@ -2,6 +2,8 @@ import { Mutex } from 'async-mutex';
 import { printToFileAsync } from 'expo-print';
 
 import { moveToCache } from './files';
+import { embedFontFaces } from './fontFaces';
+import { readPrintFonts } from './printFonts';
 import type { ClockService, PrinterService } from './types';
 
 const RENDER_TIMEOUT_MS = 30_000;
@@ -31,7 +33,9 @@ export function createPrinter(clock: ClockService): PrinterService {
 
   return {
     async printToPdf(html, fileName) {
-      const output = await mutex.runExclusive(() => renderPdf(html));
+      const output = await mutex.runExclusive(async () =>
+        renderPdf(embedFontFaces(html, await readPrintFonts())),
+      );
       const uri = await moveToCache(output.uri, fileName);
       return { uri, name: fileName, mimeType: 'application/pdf' };
     },

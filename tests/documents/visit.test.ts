@@ -1,6 +1,7 @@
 import { createVisitDocument } from '@/documents/visitDocument';
 import type { Visit } from '@/domain/records';
 
+import { printHtmlToPdf } from '../support/pdf';
 import { printDocument, printToText } from './printing';
 import { buildLine, buildManyLines, buildVisitInput } from './samples';
 
@@ -18,7 +19,8 @@ describe('the sample visit', () => {
     ['the clinic', 'Green Valley Agri Clinic Market Yard Road, Sangola · 98220 12345'],
     ['the plot', 'Ramesh Patil · East plot'],
     ['the day number', 'Day 42 after defoliation'],
-    ['a mix group', 'Fri 5 Mar Day 42 Spray Mix together Spinetoram 11.7 SC 1 ml per L Neem oil'],
+    ['a mix group', 'Spray Mix together Spinetoram 11.7 SC 1 ml per L Neem oil'],
+    ['a date above its lines', 'Fri 5 Mar · Day 42 Product Dose Spray'],
     ['a note', 'Spray in the evening'],
     ['an instruction', 'Instruction Remove water shoots'],
     ['a purchase total', 'Spinetoram 11.7 SC 100 ml 1.8 L'],
@@ -93,6 +95,12 @@ test('failure case 19: Devanagari reaches a page that declares UTF-8 and its lan
   expect(html).toMatch(/<html lang="mr">.*<meta charset="utf-8".*किरण शिंदे.*द्राक्ष/s);
 });
 
+test('a Marathi visit prints in Mukta alone', async () => {
+  const pdf = await printHtmlToPdf(createVisitDocument(buildVisitInput({}, 'mr')).html);
+  const fontNames = pdf.toString('latin1').match(/(?<=\/FontName \/\w+\+)[\w-]+/g);
+  expect(new Set(fontNames)).toEqual(new Set(['Mukta-Regular', 'Mukta-Bold']));
+});
+
 test('failure case 20: a visit with 2 lines is one page with the logo', async () => {
   const document = createVisitDocument(buildVisitInput({ lines: buildManyLines(2) }));
   const { pages, imageCount } = await printDocument(document);
@@ -119,6 +127,11 @@ describe.each([
   test('failure case 20: prints each line once and splits no row', () => {
     expect(listLineNumbers('Start').flat()).toHaveLength(60);
     expect(listLineNumbers('End')).toEqual(listLineNumbers('Start'));
+  });
+
+  test('every page of the schedule starts with a date and the column headings', () => {
+    const schedulePages = pages.slice(1).filter((page) => page.includes('Start'));
+    expect(schedulePages.filter((page) => !/^\w+ \d+ Mar.*Product\sDose/.test(page))).toEqual([]);
   });
 
   test('failure case 20: has no blank page', () => {
