@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { Card, Text, Touchable } from '@/components';
+import { Card, Illustration, Text, Touchable } from '@/components';
 import { getMonthRange, type CalendarMonth } from '@/domain/dates';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -20,7 +20,7 @@ const MIN_BAR_HEIGHT = 2;
 const LABEL_HEIGHT = 24;
 
 /** The chart library draws the bars. A row of buttons over them has the labels and takes presses. */
-export function CollectionsChart({ filter, monthlyCollections }: Report): ReactElement {
+function MonthlyBars({ filter, monthlyCollections }: Report): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -57,10 +57,7 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
   useEffect(scrollToLatestMonth, [latestMonthOffset]);
 
   return (
-    <Card className="pb-2">
-      <Text role="heading" variant="strong">
-        {t('reports.collectionsPerMonth')}
-      </Text>
+    <>
       <Text variant="secondary">
         {months.length < monthlyCollections.length
           ? t('reports.latestMonths', { monthCount: MAX_MONTH_COUNT })
@@ -70,7 +67,7 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
         ref={scrollView}
         horizontal
         persistentScrollbar
-        className="-mx-2 mt-1"
+        className="-mx-2 -mb-2 mt-1"
         onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={scrollToLatestMonth}
       >
@@ -121,6 +118,27 @@ export function CollectionsChart({ filter, monthlyCollections }: Report): ReactE
           ))}
         </View>
       </ScrollView>
+    </>
+  );
+}
+
+export function CollectionsChart(report: Report): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text role="heading" variant="strong">
+        {t('reports.collectionsPerMonth')}
+      </Text>
+      {report.monthlyCollections.some(({ amount }) => amount > 0) ? (
+        <MonthlyBars {...report} />
+      ) : (
+        <View className="items-center gap-2 pt-3">
+          <Illustration name="reports" size={104} />
+          <Text variant="secondary" className="text-center">
+            {t('reports.noCollections')}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

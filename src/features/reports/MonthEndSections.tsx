@@ -130,7 +130,7 @@ export function MonthEndSections({
       />
       {collections.length === 0 && (
         <Card>
-          <Text color="secondary">{t('reports.monthEnd.noCollections')}</Text>
+          <Text color="secondary">{t('reports.noCollections')}</Text>
         </Card>
       )}
       {collections.map((collection) => (

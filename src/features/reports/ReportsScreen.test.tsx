@@ -40,6 +40,20 @@ test('a preset changes the figures', async () => {
   expect(await app.findByLabelText('Billed, ₹0.00')).toBeOnTheScreen();
 });
 
+test('a period without payments shows a message instead of the chart', async () => {
+  const app = await openReports();
+
+  await app.press('Period: Last 6 months');
+  await app.press(/^Last month/);
+
+  expect(await app.findByText('No payments were recorded in this period.')).toBeOnTheScreen();
+});
+
+test('the chart shows zero for the months without payments', async () => {
+  const app = await openReports();
+  expect(await app.findAllByLabelText(/^\w+ \d{4}, ₹0.00$/)).toHaveLength(5);
+});
+
 test('a custom range changes the figures', async () => {
   const app = await openReports();
   await app.press('Period: Last 6 months');
