@@ -63,6 +63,16 @@ test('Try again loads the log after a server error', async () => {
   expect(await app.findByText('Nothing logged')).toBeOnTheScreen();
 });
 
+test('Go back leaves the log when there is no connection', async () => {
+  const app = await openSignedInApp((await createTestClinic()).admin);
+  app.device.setOnline(false);
+  await openMoreRow(app, 'Sync log');
+
+  await app.press('Go back');
+
+  expect(await app.findByRole('heading', { name: 'More' })).toBeOnTheScreen();
+});
+
 test('the log loads by itself when the connection returns', async () => {
   const app = await openSignedInApp((await createTestClinic()).admin);
   app.device.setOnline(false);

@@ -11,6 +11,7 @@ import {
   StackScreen,
   Tag,
   Text,
+  useGoBackAction,
 } from '@/components';
 import { joinParts } from '@/domain/text';
 import { useSyncState } from '@/session/hooks';
@@ -47,6 +48,7 @@ function explainEntry(entry: LoggedVersion, context: FormatContext): string {
 
 export function SyncLogScreen(): ReactElement {
   const { t } = useTranslation();
+  const goBackAction = useGoBackAction();
   const isOnline = useSyncState((state) => state.isOnline);
   const { entries, references, isIncomplete, isLoadingMore } = useSyncLog();
   const context = useFormatContext(references);
@@ -89,6 +91,7 @@ export function SyncLogScreen(): ReactElement {
           illustration="error"
           title={t('errors.codes.no_connection')}
           message={t('sync.log.offline')}
+          action={goBackAction}
         />
       ) : (
         <PagedList

@@ -10,16 +10,16 @@ import {
   type FieldComparison,
   type RecordVersions,
 } from './describeVersions';
-import type { FormatContext } from './valueFormatters';
+import { LineList } from './LineList';
+import type { FormatContext, ValueLine } from './valueFormatters';
 
 /** A longer value goes below its label instead of beside it. */
 const MAX_INLINE_LENGTH = 40;
 
 interface VersionValueProps {
   label: string;
-  lines: string[];
-  /** The other version's lines. Those that it lacks are emphasised. */
-  otherLines: string[];
+  lines: ValueLine[];
+  otherLines: ValueLine[];
   isKept?: boolean;
 }
 
@@ -27,17 +27,13 @@ function VersionValue({ label, lines, otherLines, isKept }: VersionValueProps): 
   const { t } = useTranslation();
   return (
     <View
-      className={`gap-2 rounded-xl px-3 py-2 ${isKept ? 'bg-primary-tint' : 'bg-warning-tint'}`}
+      className={`gap-0.5 rounded-xl px-3 py-2 ${isKept ? 'bg-primary-tint' : 'bg-warning-tint'}`}
     >
-      <Text variant="caption" color={isKept ? 'primary' : 'warning'} className="-mb-1.5">
+      <Text variant="caption" color={isKept ? 'primary' : 'warning'}>
         {label}
       </Text>
       {lines.length === 0 && <Text color="secondary">{t('sync.values.empty')}</Text>}
-      {lines.map((line, index) => (
-        <Text key={index} selectable weight={otherLines.includes(line) ? 'regular' : 'semibold'}>
-          {line}
-        </Text>
-      ))}
+      <LineList lines={lines} otherLines={otherLines} />
     </View>
   );
 }
@@ -45,20 +41,14 @@ function VersionValue({ label, lines, otherLines, isKept }: VersionValueProps): 
 function FieldValue({ field: { name, lines } }: { field: FieldComparison }): ReactElement {
   const { t } = useTranslation();
   const label = t(`sync.fields.${name}`);
-  const value = lines.join('\n');
-  if (lines.length === 1 && value.length <= MAX_INLINE_LENGTH) {
+  const [value] = lines;
+  if (lines.length === 1 && typeof value === 'string' && value.length <= MAX_INLINE_LENGTH) {
     return <ValueRow label={label} value={value} />;
   }
   return (
-    <View className="gap-2 py-0.5">
-      <Text color="secondary" className="-mb-1.5">
-        {label}
-      </Text>
-      {lines.map((line, index) => (
-        <Text key={index} selectable>
-          {line}
-        </Text>
-      ))}
+    <View className="py-1.5">
+      <Text color="secondary">{label}</Text>
+      <LineList lines={lines} />
     </View>
   );
 }

@@ -55,7 +55,7 @@ test('a visit’s lines show product names, dates and doses', async () => {
   });
 
   expect(field?.lines).toEqual([
-    expect.stringMatching(/^5 Mar · .*Leafguard.* · 2.5 g per L · Spray$/),
+    { title: expect.stringContaining('Leafguard'), value: '2.5 g per L', detail: '5 Mar · Spray' },
   ]);
 });
 

@@ -3,7 +3,7 @@ import { joinParts } from '@/domain/text';
 
 import { getEntityView, type FieldName } from './entityViews';
 import { readField } from './references';
-import type { FormatContext } from './valueFormatters';
+import type { FormatContext, ValueLine } from './valueFormatters';
 
 /** A version that the server does not hold, and the one that it does. */
 export interface RecordVersions {
@@ -15,9 +15,9 @@ export interface RecordVersions {
 
 export interface FieldComparison {
   name: FieldName;
-  lines: string[];
+  lines: ValueLine[];
   /** Null when the kept version has the same value or does not exist. */
-  keptLines: string[] | null;
+  keptLines: ValueLine[] | null;
 }
 
 /** "Visit · Ramesh Patil" */
@@ -31,7 +31,7 @@ export function formatRecordTitle(
   const unknownName = context.t('sync.values.unknown');
   return joinParts([
     context.t(`sync.entities.${entity}`),
-    ...parts.filter((part) => part !== unknownName),
+    ...parts.filter((part) => typeof part === 'string').filter((part) => part !== unknownName),
   ]);
 }
 
@@ -44,10 +44,14 @@ export function compareFields(
     if (!(name in version)) return [];
     const lines = formatValue(readField(version, name), context);
     const keptLines = keptVersion ? formatValue(readField(keptVersion, name), context) : lines;
-    const isSame = lines.join('\n') === keptLines.join('\n');
+    const isSame = JSON.stringify(lines) === JSON.stringify(keptLines);
     if (isSame && lines.length === 0) return [];
     return { name: name as FieldName, lines, keptLines: isSame ? null : keptLines };
   });
+}
+
+export function includesLine(lines: ValueLine[], line: ValueLine): boolean {
+  return lines.some((candidate) => JSON.stringify(candidate) === JSON.stringify(line));
 }
 
 /** Says in one line how a losing version relates to the record that was kept. */

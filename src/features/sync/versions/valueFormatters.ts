@@ -19,8 +19,17 @@ export interface FormatContext {
   references: References;
 }
 
+/** One item of a list, such as a product with its dose, date and method. */
+export interface ListItemLine {
+  title: string;
+  value?: string;
+  detail?: string;
+}
+
+export type ValueLine = string | ListItemLine;
+
 /** Returns no lines for an empty value, and one line per item for a list. */
-export type ValueFormatter = (value: unknown, context: FormatContext) => string[];
+export type ValueFormatter = (value: unknown, context: FormatContext) => ValueLine[];
 
 export function formatVerbatim(value: unknown): string {
   return typeof value === 'string' ? value : JSON.stringify(value);
@@ -28,7 +37,7 @@ export function formatVerbatim(value: unknown): string {
 
 function defineFormatter<Value>(
   schema: z.ZodType<Value>,
-  formatValue: (value: Value, context: FormatContext) => string,
+  formatValue: (value: Value, context: FormatContext) => ValueLine,
 ): ValueFormatter {
   return (value, context) => {
     if (value === undefined || value === null || value === '') return [];
@@ -39,7 +48,7 @@ function defineFormatter<Value>(
 
 function defineListFormatter<Item>(
   itemSchema: z.ZodType<Item>,
-  formatItem: (item: Item, context: FormatContext) => string,
+  formatItem: (item: Item, context: FormatContext) => ListItemLine,
 ): ValueFormatter {
   const formatter = defineFormatter(itemSchema, formatItem);
   return (value, context) => [value].flat().flatMap((item) => formatter(item, context));
@@ -111,33 +120,36 @@ export const valueFormatters = {
     const period = references.periods[id];
     return period ? format.formatDateRange(period) : t('sync.values.unknown');
   }),
-  productLines: defineListFormatter(productLineSchema.and(timingSchema), (line, context) =>
-    joinParts([
+  productLines: defineListFormatter(productLineSchema.and(timingSchema), (line, context) => ({
+    title: getName(line.variantId, context),
+    value: context.format.formatDose(line),
+    detail: joinParts([
       formatTiming(line, context.format),
-      getName(line.variantId, context),
-      context.format.formatDose(line),
       context.format.formatMethod(line.method),
       line.mixGroup !== null && context.t('sync.values.mixGroup', { number: line.mixGroup }),
       line.note,
     ]),
-  ),
+  })),
   instructions: defineListFormatter(
     z.object({ text: z.string() }).and(timingSchema),
-    (instruction, { format }) => joinParts([formatTiming(instruction, format), instruction.text]),
+    (instruction, { format }) => ({
+      title: instruction.text,
+      detail: formatTiming(instruction, format),
+    }),
   ),
-  billLines: defineListFormatter(billLineSchema, ({ description, qty, rate }, { format }) =>
-    joinParts([description, `${format.formatNumber(qty)} × ${format.formatMoney(rate)}`]),
-  ),
+  billLines: defineListFormatter(billLineSchema, ({ description, qty, rate }, { format }) => ({
+    title: description,
+    value: `${format.formatNumber(qty)} × ${format.formatMoney(rate)}`,
+  })),
   waterVolumes: defineListFormatter(
     z.object({ method: methodSchema, litresPerAcre: decimalSchema }),
-    ({ method, litresPerAcre }, { t, format }) =>
-      joinParts([
-        format.formatMethod(method),
-        t('sync.values.litresPerAcre', { litres: format.formatNumber(litresPerAcre) }),
-      ]),
+    ({ method, litresPerAcre }, { t, format }) => ({
+      title: format.formatMethod(method),
+      value: t('sync.values.litresPerAcre', { litres: format.formatNumber(litresPerAcre) }),
+    }),
   ),
   intervals: defineListFormatter(
     z.object({ crop: z.string(), days: z.int() }),
-    ({ crop, days }, { t }) => joinParts([crop, t('sync.values.dayCount', { count: days })]),
+    ({ crop, days }, { t }) => ({ title: crop, value: t('sync.values.dayCount', { count: days }) }),
   ),
 };
