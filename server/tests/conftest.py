@@ -1,5 +1,6 @@
 import os
 import shutil
+import socket
 import threading
 
 import pytest
@@ -41,13 +42,11 @@ def asgi_api(transactional_db):
     """Serve the ASGI application from a thread of the test process, on the test settings."""
     # The in-memory channel layer belongs to the event loop that first uses it.
     channel_layers.backends.clear()
-    api = ApiConnection(find_free_port())
-    server = uvicorn.Server(
-        uvicorn.Config(application, port=api.port, lifespan="off", log_config=None)
-    )
-    thread = threading.Thread(target=server.run)
-    thread.start()
-    wait_until(lambda: server.started, "uvicorn to start")
-    yield api
-    server.should_exit = True
-    thread.join()
+    server = uvicorn.Server(uvicorn.Config(application, lifespan="off", log_config=None))
+    with socket.create_server((LOOPBACK, 0)) as listener:
+        thread = threading.Thread(target=server.run, args=([listener],))
+        thread.start()
+        wait_until(lambda: server.started, "uvicorn to start")
+        yield ApiConnection(listener.getsockname()[1])
+        server.should_exit = True
+        thread.join()

@@ -9,7 +9,7 @@ from django.utils import timezone
 from accounts.sessions import start_session
 from outbox.models import Job
 from tests.support.api import receive_event, wait_for_close_code
-from tests.support.processes import wait_until
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
 
 ADMIN_EMAIL = "asha@example.com"
 CONSULTANT_EMAIL = "kiran@example.com"
@@ -88,9 +88,10 @@ def test_requests_succeed_after_postgresql_drops_every_pooled_connection(deploym
         assert set(executor.map(get_team_status, range(100))) == {200}
     with connection.cursor() as cursor:
         cursor.execute(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "SELECT pg_terminate_backend(pid, timeout => %s) FROM pg_stat_activity "
             "WHERE datname = current_database() AND pid <> pg_backend_pid() "
-            "AND backend_type = 'client backend'"
+            "AND backend_type = 'client backend'",
+            [TIMEOUT_SECONDS * 1000],
         )
 
     assert get_team_status() == 200
@@ -100,9 +101,9 @@ def test_live_updates_resume_after_a_redis_outage(deployment, admin, consultant)
     api = deployment.start_api()
     access_token = start_session(consultant).access_token
     with api.subscribe(access_token) as socket:
-        deployment.redis_proxy.is_available = False
+        deployment.redis_proxy.start_outage()
         wait_for_close_code(socket)
-    deployment.redis_proxy.is_available = True
+    deployment.redis_proxy.end_outage()
 
     with api.subscribe(access_token) as socket:
         promote_member(api, admin, consultant).raise_for_status()
@@ -113,11 +114,11 @@ def test_live_updates_resume_after_a_redis_outage(deployment, admin, consultant)
 def test_an_invitation_made_during_a_redis_outage_is_delivered_later(deployment, admin):
     api = deployment.start_api()
     worker = deployment.start_worker()
-    deployment.redis_proxy.is_available = False
+    deployment.redis_proxy.start_outage()
     worker.wait_for_log("Cannot connect to redis")
     invite_consultant(api, start_session(admin).access_token).raise_for_status()
 
-    deployment.redis_proxy.is_available = True
+    deployment.redis_proxy.end_outage()
     deployment.sweep_outbox()
 
     assert len(deployment.smtp.receive_code(CONSULTANT_EMAIL)) == 6

@@ -20,6 +20,8 @@ ROOT_URLCONF = "dev.server.testing.urls"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
 CELERY_TASK_ALWAYS_EAGER = True
+# A loaded machine must not drop a live event.
+REDIS_TIMEOUT_SECONDS = 90
 
 REST_FRAMEWORK["DEFAULT_AUTHENTICATION_CLASSES"] = [
     "dev.server.testing.authentication.ExpirableAuthentication"

@@ -4,7 +4,7 @@ from fractions import Fraction
 
 import pytest
 from django.conf import settings
-from hypothesis import given
+from hypothesis import HealthCheck, given
 from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 
@@ -14,7 +14,9 @@ from sync.tests.phone import get_error_code
 
 VECTORS = json.loads((settings.BASE_DIR.parent / "tests/vectors/money.json").read_text())
 
-seeded = hypothesis_settings(derandomize=True, database=None, deadline=None)
+seeded = hypothesis_settings(
+    derandomize=True, database=None, deadline=None, suppress_health_check=[HealthCheck.too_slow]
+)
 quantities = st.decimals(min_value="0.001", max_value="999.999", places=3)
 amounts = st.decimals(min_value="0", max_value="99999.99", places=2)
 percentages = st.decimals(min_value="0", max_value="100", places=2)

@@ -105,7 +105,7 @@ REDIS_URL = env.str("REDIS_URL", default="")
 # Separates deployments that share one Redis server.
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="baagmitra")
 # A request waits at most this long for each call to an unreachable Redis server.
-REDIS_TIMEOUT_SECONDS = 1
+REDIS_TIMEOUT_SECONDS = env.float("REDIS_TIMEOUT_SECONDS", default=1)
 
 LOCAL_CACHE = {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}
 CACHES: dict[str, dict[str, Any]] = {"default": LOCAL_CACHE, "local": LOCAL_CACHE}

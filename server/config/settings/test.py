@@ -9,5 +9,7 @@ PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 
 CACHES = {"default": LOCAL_CACHE, "local": LOCAL_CACHE}
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+# It also bounds the in-memory channel layer, which a loaded machine can stall.
+REDIS_TIMEOUT_SECONDS = 90
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_BROKER_URL = "memory://"

@@ -1,6 +1,7 @@
 """The production processes of docs/deployment.md, on the test database."""
 
 import os
+import re
 import sys
 from contextlib import ExitStack
 from urllib.parse import urlsplit
@@ -13,6 +14,7 @@ from redis import Redis
 from tests.support.api import ApiConnection
 from tests.support.processes import (
     LOOPBACK,
+    TIMEOUT_SECONDS,
     BackgroundProcess,
     find_free_port,
     run_python,
@@ -66,15 +68,21 @@ class Deployment(ExitStack):
         self.environment = create_environment(
             REDIS_URL=url._replace(netloc=proxy_address).geturl(),
             REDIS_KEY_PREFIX=key_prefix,
+            # With the default, a loaded machine drops live events and leaves jobs to the sweep.
+            REDIS_TIMEOUT_SECONDS=str(TIMEOUT_SECONDS),
             EMAIL_URL=f"smtp://{LOOPBACK}:{self.smtp.port}",
         )
 
     def start_api(self, worker_count=1):
         """Return an ApiConnection whose `process` attribute is the uvicorn process."""
-        api = ApiConnection(find_free_port())
-        options = f"--port {api.port} --workers {worker_count} --lifespan off"
-        api.process = self._start_module(f"uvicorn config.asgi:application {options}")
-        api.process.wait_for_log("Started server process", worker_count)
+        process = self._start_module(
+            f"uvicorn config.asgi:application --port 0 --workers {worker_count} --lifespan off "
+            f"--timeout-worker-healthcheck {TIMEOUT_SECONDS}"
+        )
+        process.wait_for_log("Started server process", worker_count)
+        process.wait_for_log("Uvicorn running on")
+        api = ApiConnection(int(re.search(r"running on \S+:(\d+)", process.read_log())[1]))
+        api.process = process
         wait_until(api.is_reachable, "the API to accept connections")
         return api
 

@@ -78,7 +78,7 @@ class ProxiedDatabase(ExitStack):
         self.url = f"postgres://{credentials}@{LOOPBACK}:{self.proxy.port}/{info.dbname}"
 
     def start(self):
-        self.proxy.is_available = True
+        self.proxy.end_outage()
 
     def stop(self):
-        self.proxy.is_available = False
+        self.proxy.start_outage()

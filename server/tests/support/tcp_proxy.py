@@ -4,13 +4,13 @@ import socketserver
 import threading
 from contextlib import suppress
 
-from tests.support.processes import LOOPBACK
+from tests.support.processes import LOOPBACK, wait_until
 
 
 class TcpProxy(socketserver.ThreadingTCPServer):
     """Forwards a loopback port to `target_address`, a (host, port) pair or a Unix socket's path.
 
-    Clear `is_available` to close every connection, or set `drops_data` to leave them unanswered.
+    Set `drops_data` to leave the connections open and unanswered.
     """
 
     daemon_threads = True
@@ -21,7 +21,25 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         self.port = self.server_address[1]
         self.is_available = True
         self.drops_data = False
+        self.open_connections = set()
         threading.Thread(target=self.serve_forever, args=(0.05,), daemon=True).start()
+
+    def start_outage(self):
+        """Refuse new connections, and return when every open one is closed."""
+        self.is_available = False
+        connections = self.open_connections.copy()
+        wait_until(lambda: not connections & self.open_connections, "the connections to close")
+
+    def end_outage(self):
+        self.is_available = True
+
+    def process_request(self, request, client_address):
+        self.open_connections.add(request)
+        super().process_request(request, client_address)
+
+    def close_request(self, request):
+        super().close_request(request)
+        self.open_connections.discard(request)
 
     def stop(self):
         self.is_available = False
