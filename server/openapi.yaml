@@ -815,8 +815,8 @@ paths:
   /team/transfer:
     post:
       operationId: transferWork
-      description: Move all of one member's farmers and planned visits to another
-        member.
+      description: Move a member's farmers and planned visits to another, who also
+        gets their shares.
       tags:
       - team
       requestBody:

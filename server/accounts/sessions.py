@@ -12,9 +12,9 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from accounts.models import DeviceSession, Member
+from clinics.notifications import notify_sessions_ended
 from common.error_codes import ErrorCode
 from common.errors import ApiError
-from live.notifications import notify_sessions_ended
 
 SESSION_ID_CLAIM = "sid"
 

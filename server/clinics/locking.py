@@ -7,8 +7,8 @@ from uuid import UUID
 from django.db import transaction
 
 from clinics.models import Clinic
+from clinics.notifications import notify_changes
 from common.models import INSERT_BATCH_SIZE, SyncedModel
-from live.notifications import notify_changes
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 

@@ -10,7 +10,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.models import DeviceSession
 from accounts.sessions import filter_valid_sessions, find_session
-from live.notifications import get_group_name
+from clinics.notifications import get_group_name
 
 logger = logging.getLogger(__name__)
 

@@ -1,8 +1,7 @@
 from django.urls import path
 
-from media.views import MediaUploadView, MediaView
+from media.views import MediaView
 
 urlpatterns = [
-    path("media", MediaUploadView.as_view()),
     path("media/<uuid:key>", MediaView.as_view()),
 ]

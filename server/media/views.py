@@ -4,7 +4,6 @@ from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.parsers import MultiPartParser
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
@@ -14,28 +13,10 @@ from common.serializers import ApiErrorSerializer, validate_data
 from media.selectors import create_not_found_error, find_visible_media
 from media.serializers import (
     THUMBNAIL,
-    MediaKeySerializer,
     MediaQuerySerializer,
-    MediaUploadSerializer,
 )
-from media.services import Upload, delete_media, store_upload
+from media.services import delete_media
 from media.storage import read_file
-
-
-class MediaUploadView(APIView):
-    parser_classes = (MultiPartParser,)
-
-    @extend_schema(
-        operation_id="uploadMedia",
-        request=MediaUploadSerializer,
-        responses={200: MediaKeySerializer, 503: ApiErrorSerializer},
-    )
-    def post(self, request: AuthenticatedRequest) -> Response:
-        """Store a visit's photo or the clinic's logo. Idempotent on `id`, which becomes the key."""
-        upload = Upload(**validate_data(MediaUploadSerializer, request.data))
-        if store_upload(request.user, upload):
-            return Response(MediaKeySerializer(upload).data)
-        return Response(MediaKeySerializer({"key": upload.key, "isDeleted": True}).data)
 
 
 class MediaView(APIView):

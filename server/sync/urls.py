@@ -1,6 +1,14 @@
 from django.urls import path
 
-from sync.views import CatalogView, ClinicView, LogView, PullView, PushView, TransferView
+from sync.views import (
+    CatalogView,
+    ClinicView,
+    LogView,
+    MediaUploadView,
+    PullView,
+    PushView,
+    TransferView,
+)
 
 urlpatterns = [
     path("clinic", ClinicView.as_view()),
@@ -8,5 +16,6 @@ urlpatterns = [
     path("sync/ops", PushView.as_view()),
     path("sync/changes", PullView.as_view()),
     path("sync/log", LogView.as_view()),
+    path("media", MediaUploadView.as_view()),
     path("team/transfer", TransferView.as_view()),
 ]

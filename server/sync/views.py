@@ -2,6 +2,7 @@ from django.http import HttpResponse
 from django.utils.decorators import method_decorator
 from django.views.decorators.http import conditional_page
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.parsers import MultiPartParser
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
@@ -9,7 +10,8 @@ from accounts.authentication import AuthenticatedRequest
 from accounts.permissions import IsAdmin
 from catalog.serializers import CatalogSerializer
 from clinics.serializers import ClinicSerializer
-from common.serializers import validate_data
+from common.serializers import ApiErrorSerializer, validate_data
+from media.serializers import MediaKeySerializer, MediaUploadSerializer
 from sync.pull import pull_changes
 from sync.push import push_ops
 from sync.selectors import get_catalog, get_log_page, list_visible_records
@@ -25,6 +27,7 @@ from sync.serializers import (
 )
 from sync.services import record_sync_time
 from sync.transfer import transfer_work
+from sync.uploads import Upload, store_upload
 
 ETAG_PARAMETERS = [
     OpenApiParameter("If-None-Match", str, OpenApiParameter.HEADER),
@@ -84,6 +87,22 @@ class PullView(APIView):
         return HttpResponse(page.to_json(), content_type="application/json")
 
 
+class MediaUploadView(APIView):
+    parser_classes = (MultiPartParser,)
+
+    @extend_schema(
+        operation_id="uploadMedia",
+        request=MediaUploadSerializer,
+        responses={200: MediaKeySerializer, 503: ApiErrorSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Store a visit's photo or the clinic's logo. Idempotent on `id`, which becomes the key."""
+        upload = Upload(**validate_data(MediaUploadSerializer, request.data))
+        if store_upload(request.user, upload):
+            return Response(MediaKeySerializer(upload).data)
+        return Response(MediaKeySerializer({"key": upload.key, "isDeleted": True}).data)
+
+
 class LogView(APIView):
     @extend_schema(
         operation_id="getSyncLog", parameters=[LogQuerySerializer], responses=LogPageSerializer
@@ -103,6 +122,6 @@ class TransferView(APIView):
         operation_id="transferWork", request=TransferSerializer, responses=TransferResultSerializer
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        """Move all of one member's farmers and planned visits to another member."""
+        """Move a member's farmers and planned visits to another, who also gets their shares."""
         result = transfer_work(request.user, **validate_data(TransferSerializer, request.data))
         return Response(TransferResultSerializer(result).data)
