@@ -21,6 +21,10 @@ class TransferResult:
 
 
 def transfer_work(admin: Member, from_member_id: UUID, to_member_id: UUID) -> TransferResult:
+    """Give the receiver the sender's own farmers, and a share of the others that the sender serves.
+
+    The sender's shares stay, so their phone can still send its work under those farmers.
+    """
     with lock_clinic(admin.clinic_id) as lock:
         _check_members(lock, from_member_id, to_member_id)
         farmers = Farmer.objects.filter(created_by_id=from_member_id)
@@ -28,22 +32,27 @@ def transfer_work(admin: Member, from_member_id: UUID, to_member_id: UUID) -> Tr
         moved_farmer_ids = set(farmers.values_list("id", flat=True))
         visited_farmer_ids = set(visits.values_list("farmer_id", flat=True))
 
-        result = TransferResult(
-            farmer_count=farmers.update(created_by_id=to_member_id),
-            visit_count=visits.update(member_id=to_member_id),
-        )
+        farmers.update(created_by_id=to_member_id)
+        visit_count = visits.update(member_id=to_member_id)
+        kept_farmer_ids = set(select_assigned_farmer_ids(from_member_id))
+        shared_farmer_ids = _share_farmers(lock, kept_farmer_ids | visited_farmer_ids, to_member_id)
 
-        # A planned visit to a colleague's farmer needs a share, as when it is assigned by hand.
-        for farmer_id in visited_farmer_ids - set(select_assigned_farmer_ids(to_member_id)):
-            FarmerShare.objects.create(
-                clinic=lock.clinic, farmer_id=farmer_id, member_id=to_member_id
-            )
-        changed_farmer_ids = moved_farmer_ids | visited_farmer_ids
+        changed_farmer_ids = moved_farmer_ids | shared_farmer_ids | visited_farmer_ids
         republish_farmers(lock, changed_farmer_ids)
         record_farmer_activity(lock, admin, changed_farmer_ids)
-        lost_farmer_ids = moved_farmer_ids - set(select_assigned_farmer_ids(from_member_id))
-        revoke_farmers(lock, lost_farmer_ids, from_member_id)
-    return result
+        revoke_farmers(lock, moved_farmer_ids - kept_farmer_ids, from_member_id)
+    return TransferResult(len(moved_farmer_ids | shared_farmer_ids), visit_count)
+
+
+def _share_farmers(lock: ClinicLock, farmer_ids: set[UUID], member_id: UUID) -> set[UUID]:
+    """Share the farmers that the member lacks, and return their ids."""
+    missing_ids = farmer_ids - set(select_assigned_farmer_ids(member_id))
+    shares = [
+        FarmerShare(clinic=lock.clinic, farmer_id=farmer_id, member_id=member_id)
+        for farmer_id in missing_ids
+    ]
+    lock.create_records(FarmerShare, shares)
+    return missing_ids
 
 
 def _check_members(lock: ClinicLock, from_member_id: UUID, to_member_id: UUID) -> None:

@@ -191,6 +191,14 @@ def test_transfer_query_count_does_not_grow_with_the_farmers(admin_phone, phone,
     assert count_queries(lambda: admin_phone.client.post("/team/transfer", body)) <= 28
 
 
+def test_transfer_query_count_does_not_grow_with_the_shares(admin_phone, phone, colleague_phone):
+    for _ in range(30):
+        admin_phone.share(admin_phone.create("farmer", build_farmer()), phone)
+    body = {"fromMemberId": phone.member_id, "toMemberId": colleague_phone.member_id}
+
+    assert count_queries(lambda: admin_phone.client.post("/team/transfer", body)) <= 28
+
+
 @pytest.mark.parametrize(("is_dry_run", "max_count"), [(True, 6), (False, 18)])
 def test_farmer_import_query_count_of_300_rows(admin_client, is_dry_run, max_count):
     rows = [f"Farmer {index},500,10/01/2025" for index in range(300)]

@@ -15,6 +15,14 @@ def transfer(admin_phone, phone, colleague_phone):
     return post_transfer
 
 
+@pytest.fixture
+def shared_farmer(admin_phone, phone):
+    """Return a farmer of the admin's that is shared with `phone`."""
+    farmer = admin_phone.create("farmer", build_farmer())
+    admin_phone.share(farmer, phone)
+    return farmer
+
+
 def test_receiver_pulls_the_farmer_with_its_history(transfer, colleague_phone, farmer, visit):
     colleague_phone.pull()
 
@@ -46,18 +54,41 @@ def test_planned_visit_is_reassigned(transfer, phone, colleague_phone, farmer):
     assert colleague_phone.pull_record("visit", visit)["memberId"] == colleague_phone.member_id
 
 
-def test_planned_visit_to_a_shared_farmer_shares_it_with_the_receiver(
+def test_receiver_pulls_a_shared_farmer_with_its_history(
+    transfer, phone, colleague_phone, shared_farmer
+):
+    visit = phone.create("visit", build_visit(shared_farmer["id"]))
+    colleague_phone.pull()
+
+    assert transfer().json() == {"farmerCount": 1, "visitCount": 0}
+    assert colleague_phone.pull_record("farmer", shared_farmer) == shared_farmer
+    assert colleague_phone.pull_record("visit", visit) == visit
+
+
+def test_sender_can_still_send_work_under_a_shared_farmer(transfer, phone, shared_farmer):
+    transfer()
+
+    assert phone.try_create("visit", build_visit(shared_farmer["id"]))["status"] == "accepted"
+
+
+def test_repeated_transfer_adds_no_share(transfer, colleague_phone, shared_farmer):
+    transfer()
+
+    assert transfer().json() == {"farmerCount": 0, "visitCount": 0}
+    assert len(colleague_phone.pull_records("farmerShare")) == 2
+
+
+def test_planned_visit_to_an_unshared_farmer_shares_it_with_the_receiver(
     transfer, admin_phone, phone, colleague_phone
 ):
     farmer = admin_phone.create("farmer", build_farmer())
-    admin_phone.share(farmer, phone)
-    visit = phone.create("visit", build_visit(farmer["id"], status="planned"))
+    payload = build_visit(farmer["id"], status="planned", memberId=phone.member_id)
+    visit = admin_phone.create("visit", payload)
     colleague_phone.pull()
 
     transfer()
 
     assert colleague_phone.pull_record("visit", visit)["memberId"] == colleague_phone.member_id
-    assert len(colleague_phone.pull_records("farmerShare")) == 2
 
 
 def test_deactivated_member_can_be_the_sender(transfer, phone, farmer):
