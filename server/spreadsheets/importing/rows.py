@@ -92,8 +92,9 @@ def parse_rows(table: Table, schema: ImportSchema) -> list[ImportRow]:
 
 
 def create_match_key(*texts: str) -> tuple[str, ...]:
-    """Return a key that is equal for texts that differ only in case and spacing."""
-    return tuple(" ".join(text.casefold().split()) for text in texts)
+    """Return a key that is equal for texts that differ only in case, spacing and apostrophes."""
+    # A phone's keyboard types a curly apostrophe, and Excel a straight one.
+    return tuple(" ".join(text.casefold().replace("\u2019", "'").split()) for text in texts)
 
 
 def format_value(value: object) -> str:

@@ -132,6 +132,14 @@ def test_range_includes_both_ends(phone, farmer):
     assert [row["Date"].day for row in rows] == [10, 12]
 
 
+def test_bills_of_one_date_follow_their_numbers(admin_phone, phone, farmer):
+    admin_phone.edit_clinic(nextBillNo=9)
+    for _ in range(2):
+        phone.create("bill", build_bill(farmer["id"]))
+
+    assert [row["Bill no."] for row in read_rows(phone, "Bills")] == ["B-9", "B-10"]
+
+
 def test_bill_amounts_are_numbers(phone, payment):
     [row] = read_rows(phone, "Bills")
 

@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from zoneinfo import ZoneInfo
+from datetime import UTC, date, datetime
 
 import pytest
 from django.db import connection
@@ -59,11 +59,12 @@ def test_opening_balance_becomes_a_backdated_bill(import_file, admin_phone):
     assert [line["description"] for line in bill["lines"]] == ["Opening balance"]
 
 
-def test_balance_without_a_date_is_dated_today_on_the_phone(import_file):
+def test_balance_without_a_date_is_dated_today_on_the_phone(import_file, monkeypatch):
+    monkeypatch.setattr(timezone, "now", lambda: datetime(2025, 3, 4, 12, tzinfo=UTC))
+
     import_file("Name,Balance\nRamesh,500", timeZone="Pacific/Kiritimati")
 
-    bill = Bill.objects.get()
-    assert bill.issue_date == timezone.localdate(bill.updated_at, ZoneInfo("Pacific/Kiritimati"))
+    assert Bill.objects.get().issue_date == date(2025, 3, 5)
 
 
 def test_balance_dated_in_the_future_is_a_problem(preview_file):
@@ -212,6 +213,12 @@ def test_plots_of_one_farmer_are_linked(import_file, admin_phone):
 
 def test_farmer_entered_in_the_app_is_recognised(import_file, farmer):
     assert list_statuses(import_file(STORED_FARMER)) == ["existing"]
+
+
+def test_farmer_typed_with_a_curly_apostrophe_is_recognised(import_file, phone):
+    phone.create("farmer", {"name": "Sunita D’Souza"})
+
+    assert list_statuses(import_file("Name\nSunita D'Souza")) == ["existing"]
 
 
 def test_namesake_with_another_crop_is_a_problem(import_file, preview_file):

@@ -8,6 +8,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import QuerySet
+from django.db.models.functions import Length
 
 from accounts.models import Member
 from billing.models import Bill, BillLine, BillStatus, Payment
@@ -54,7 +55,7 @@ BILL_COLUMNS = (
     *FARMER_REFERENCE_COLUMNS,
     OutputColumn("status"),
     *(
-        OutputColumn(key, AMOUNT_FORMAT, width=14)
+        OutputColumn(key, AMOUNT_FORMAT, width=16)
         for key in ("subtotal", "discount", "total", "paidAmount", "balance")
     ),
     OutputColumn("lines", width=50),
@@ -63,7 +64,7 @@ PAYMENT_COLUMNS = (
     OutputColumn("date", DATE_FORMAT, width=12),
     OutputColumn("billNumber"),
     *FARMER_REFERENCE_COLUMNS,
-    OutputColumn("amount", AMOUNT_FORMAT, width=14),
+    OutputColumn("amount", AMOUNT_FORMAT, width=16),
     *map(OutputColumn, ("method", "reference", "recordedBy")),
 )
 
@@ -167,7 +168,9 @@ def _list_bill_rows(request: ExportRequest) -> Rows:
     for bill_id, description, qty, rate in lines.values_list("bill", "description", "qty", "rate"):
         descriptions[bill_id].append(f"{description}: {format_value(qty)} x {rate}")
 
-    for bill in bills.select_related("farmer").order_by("issue_date", "number").iterator():
+    # By length first, so that B-9 precedes B-10.
+    ordered_bills = bills.order_by("issue_date", Length("number"), "number")
+    for bill in ordered_bills.select_related("farmer").iterator():
         is_cancelled = bill.status == BillStatus.CANCELLED
         amounts = (bill.subtotal, bill.subtotal - bill.total, bill.total, bill.paid_amount)
         yield (

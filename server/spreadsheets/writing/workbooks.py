@@ -20,7 +20,8 @@ GENERAL_FORMAT = "General"
 TEXT_FORMAT = "@"
 DATE_FORMAT = "dd/mm/yyyy"
 TIME_FORMAT = "hh:mm"
-AMOUNT_FORMAT = "#,##0.00"
+# Indian grouping, whatever the computer's locale: 1,24,670.00.
+AMOUNT_FORMAT = r"[>=10000000]##\,##\,##\,##0.00;[>=100000]##\,##\,##0.00;#,##0.00"
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\ufffe\uffff]")
