@@ -13,12 +13,15 @@ import {
   type ChildEntity,
   type RecordRow,
 } from './entities';
+import { updateMissingFarmers } from './missingFarmers';
 import type { DatabaseReader, Transaction } from './types';
 
 const SYNCED: SyncColumns = { syncStatus: 'synced', isRejected: false };
 
 /** For each entity that affects a bill's balance, the field that holds the bill's id. */
 const BILL_ID_FIELDS: Partial<Record<EntityName, string>> = { bill: 'id', payment: 'billId' };
+/** For each entity that affects missingFarmers, the field that holds the farmer's id. */
+const FARMER_ID_FIELDS: Partial<Record<EntityName, string>> = { farmer: 'id', bill: 'farmerId' };
 
 export function pickFields(source: object, fields: readonly string[]): Record<string, unknown> {
   const values = source as Record<string, unknown>;
@@ -65,15 +68,17 @@ export async function listChildIds(
   return rows.map((row) => row.id);
 }
 
-async function updateAffectedBills(
+/** Updates the stored values that are computed from several rows. */
+async function updateDerivedData(
   transaction: Transaction,
   entity: EntityName,
   records: readonly SyncedRecord[],
 ): Promise<void> {
-  const field = BILL_ID_FIELDS[entity];
-  if (field === undefined) return;
-  const billIds = records.map((record) => String((record as AnyRecord)[field]));
-  await updateBillBalances(transaction, billIds);
+  const listIds = (field: string) => records.map((record) => String((record as AnyRecord)[field]));
+  const billIdField = BILL_ID_FIELDS[entity];
+  if (billIdField) await updateBillBalances(transaction, listIds(billIdField));
+  const farmerIdField = FARMER_ID_FIELDS[entity];
+  if (farmerIdField) await updateMissingFarmers(transaction, listIds(farmerIdField));
 }
 
 /**
@@ -115,7 +120,7 @@ export async function upsertRows(
         select ${sql.raw(valueList)} from (${parsedRows}) where true
         on conflict (id) do update set ${sql.raw(assignments)}`,
   );
-  await updateAffectedBills(transaction, entity, records);
+  await updateDerivedData(transaction, entity, records);
 }
 
 /** Returns the deleted rows. */
@@ -127,6 +132,6 @@ export async function deleteRows(
   if (ids.length === 0) return [];
   const { table } = getDefinition(entity);
   const rows = await transaction.delete(table).where(isAnyOf(table.id, ids)).returning();
-  await updateAffectedBills(transaction, entity, rows);
+  await updateDerivedData(transaction, entity, rows);
   return rows;
 }

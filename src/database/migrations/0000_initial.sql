@@ -21,7 +21,7 @@ CREATE TABLE `bills` (
 	`lines` text NOT NULL
 );
 
-CREATE INDEX `billsByFarmer` ON `bills` (`farmerId`,`issueDate`,`number`,`draftNumber`);
+CREATE INDEX `billsByFarmer` ON `bills` (`farmerId`,`issueDate`,`number`,`draftNumber`,`status`,`total`,`paidAmount`);
 CREATE INDEX `billsByIssueDate` ON `bills` (`issueDate`,`number`);
 CREATE INDEX `billsByStatus` ON `bills` (`status`,`issueDate`,`dueDate`,`total`,`paidAmount`,`farmerId`);
 CREATE INDEX `billsByConsultancy` ON `bills` (`consultancyId`,`status`,`subtotal`) WHERE "bills"."consultancyId" is not null;
@@ -149,6 +149,10 @@ CREATE TABLE `members` (
 	`email` text NOT NULL,
 	`role` text NOT NULL,
 	`active` integer NOT NULL
+);
+
+CREATE TABLE `missingFarmers` (
+	`farmerId` text PRIMARY KEY NOT NULL
 );
 
 CREATE TABLE `payments` (

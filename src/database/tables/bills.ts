@@ -28,8 +28,16 @@ export const bills = sqliteTable(
     lines: text({ mode: 'json' }).$type<BillLine[]>().notNull(),
   },
   (table) => [
-    // Covers the count of the bills that match a search.
-    index('billsByFarmer').on(table.farmerId, table.issueDate, table.number, table.draftNumber),
+    // Covers a farmer's balance, and the count of the bills that match a search.
+    index('billsByFarmer').on(
+      table.farmerId,
+      table.issueDate,
+      table.number,
+      table.draftNumber,
+      table.status,
+      table.total,
+      table.paidAmount,
+    ),
     index('billsByIssueDate').on(table.issueDate, table.number),
     // Orders the filtered lists, and covers the overdue and outstanding sums.
     index('billsByStatus').on(

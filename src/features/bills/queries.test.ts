@@ -70,6 +70,18 @@ test('the counts follow the search', async () => {
   expect(counts).toEqual({ all: 4, paid: 1, unpaid: 1, overdue: 1, partial: 1 });
 });
 
+test.each([
+  ['is blank', '', 5],
+  ['matches numbers', 'B-1', 2],
+  ['matches both the numbers and the farmer', 'r', 5],
+  ["has no term for a farmer's name", '+91', 0],
+])('All counts the listed bills when the search %s', async (_case, searchText, expectedCount) => {
+  const counts = await countBillsByFilter(await openContext(), { searchText, today });
+
+  expect(counts.all).toBe(expectedCount);
+  expect(await listNumbers('all', searchText)).toHaveLength(expectedCount);
+});
+
 test('the outstanding balance counts an archived farmer and no cancelled bill', async () => {
   expect(await getOutstandingSummary(await openContext(), { today })).toEqual({
     balance: 2699_50,

@@ -1,10 +1,11 @@
-import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { countWhere } from '@/database/aggregates';
 import { containsText, matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
+import { missingFarmers } from '@/database/tables/missingFarmers';
 import type { DatabaseReader, MemberContext } from '@/database/types';
 import { compareBillsByAge } from '@/domain/dues';
 import { BILL_STATUSES, type CalendarDate, type Farmer, type MinorUnits } from '@/domain/records';
@@ -39,14 +40,19 @@ function matchesFilter(filter: BillFilter, today: CalendarDate): SQL | undefined
   return filter === 'overdue' ? isOverdue(today) : eq(bills.status, filter);
 }
 
-function matchesBillSearch(searchText: string): SQL | undefined {
+/** A bill matches by its number or by its farmer. A condition is absent when it has no terms. */
+function getSearchConditions(searchText: string): { byNumber?: SQL; byFarmer?: SQL } {
   const text = searchText.trim();
-  if (text === '') return undefined;
-  return or(
-    containsText(bills.number, text),
-    containsText(bills.draftNumber, text),
-    matchesSearch(text, farmers.searchText),
-  );
+  if (text === '') return {};
+  return {
+    byNumber: or(containsText(bills.number, text), containsText(bills.draftNumber, text)),
+    byFarmer: matchesSearch(text, farmers.searchText),
+  };
+}
+
+function matchesBillSearch(searchText: string): SQL | undefined {
+  const { byNumber, byFarmer } = getSearchConditions(searchText);
+  return or(byNumber, byFarmer);
 }
 
 export function listBills(
@@ -62,21 +68,34 @@ export function listBills(
     .limit(limit);
 }
 
+/** Counts the bills that the All filter lists, without looking up the farmer of each bill. */
+function selectTotalCount(reader: DatabaseReader, searchText: string): SQL<number> {
+  const { byNumber, byFarmer } = getSearchConditions(searchText);
+  // A cross join keeps its left table as the outer loop.
+  const hiddenCount = reader
+    .select({ billCount: count() })
+    .from(missingFarmers)
+    .crossJoin(bills)
+    .where(and(eq(bills.farmerId, missingFarmers.farmerId), byNumber));
+  const countByNumber = sql<number>`${reader.$count(bills, byNumber)} - ${hiddenCount}`;
+  if (!byNumber || !byFarmer) return countByNumber;
+
+  const countByFarmerOnly = reader
+    .select({ billCount: count() })
+    .from(farmers)
+    .crossJoin(bills)
+    .where(and(eq(bills.farmerId, farmers.id), byFarmer, not(byNumber)));
+  return sql`${countByNumber} + ${countByFarmerOnly}`;
+}
+
 export async function countBillsByFilter(
   { database }: MemberContext,
   { searchText, today }: BillSearch,
 ): Promise<Record<BillFilter, number>> {
-  const searchCondition = matchesBillSearch(searchText);
-  // A cross join keeps farmers as the outer loop: one lookup per farmer instead of one per bill.
-  const totalCount = database
-    .select({ billCount: count() })
-    .from(farmers)
-    .crossJoin(bills)
-    .where(and(eq(bills.farmerId, farmers.id), searchCondition));
   // Paid bills are nearly all of an old clinic's bills, so they are counted as the remainder.
   const [counts] = await database
     .select({
-      all: sql<number>`${totalCount}`,
+      all: selectTotalCount(database, searchText),
       notPaid: count(),
       unpaid: countWhere(eq(bills.status, 'unpaid')),
       overdue: countWhere(isOverdue(today)),
@@ -84,7 +103,7 @@ export async function countBillsByFilter(
     })
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))
-    .where(and(inArray(bills.status, NOT_PAID_STATUSES), searchCondition));
+    .where(and(inArray(bills.status, NOT_PAID_STATUSES), matchesBillSearch(searchText)));
   const { all = 0, notPaid = 0, unpaid = 0, overdue = 0, partial = 0 } = counts ?? {};
   return { all, paid: all - notPaid, unpaid, overdue, partial };
 }
