@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday';
 
 import type { FarmerListItem } from './listQueries';
 
-export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem): ReactElement {
+export function FarmerListRow({ dayZero, balance, ...farmer }: FarmerListItem): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -23,7 +23,7 @@ export function FarmerListRow({ farmer, activeCycle, balance }: FarmerListItem):
     farmer.crop,
     farmer.areaAcres && format.formatArea(farmer.areaAcres),
   ]);
-  const dayNumber = activeCycle && getDayNumber(activeCycle, today);
+  const dayNumber = dayZero === null ? null : getDayNumber({ defoliationDate: dayZero }, today);
   const dueText = balance > 0 ? t('farmers.due', { amount: format.formatShortMoney(balance) }) : '';
   const accessibilityLabel = joinParts([
     farmer.name,

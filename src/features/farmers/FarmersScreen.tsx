@@ -110,7 +110,7 @@ export function FarmersScreen({ navigation }: TabScreenProps<'Farmers'>): ReactE
         query={farmers}
         header={<SyncBanner />}
         searchText={hasFarmers ? searchText : ''}
-        getKey={(item) => item.farmer.id}
+        getKey={(item) => item.id}
         renderItem={(item) => <FarmerListRow {...item} />}
         empty={renderEmptyState()}
         onRefresh={engine.syncNow}

@@ -1,4 +1,9 @@
-import { buildBill, buildFarmer, buildPayment } from '../../../tests/support/builders';
+import {
+  buildBill,
+  buildFarmer,
+  buildPayment,
+  buildSeasonCycle,
+} from '../../../tests/support/builders';
 import { openLocalContext, storeRecords } from '../../../tests/support/localContext';
 import type { Farmer } from '@/domain/records';
 
@@ -65,6 +70,37 @@ test('listFarmers sums the balances of the bills that are not cancelled', async 
   });
 
   expect(await listFarmers(context, ALL_ACTIVE)).toMatchObject([{ balance: 1700_00 }]);
+});
+
+test("listFarmers gives each farmer's own balance and day 0", async () => {
+  const context = await openContext([anita, ramesh]);
+  await storeRecords(context, {
+    seasonCycle: [buildSeasonCycle({ farmerId: ramesh.id, defoliationDate: '2027-01-05' })],
+    bill: [buildBill({ farmerId: ramesh.id })],
+  });
+
+  expect(await listFarmers(context, ALL_ACTIVE)).toMatchObject([
+    { name: anita.name, dayZero: null, balance: 0 },
+    { name: ramesh.name, dayZero: '2027-01-05', balance: 1000_00 },
+  ]);
+});
+
+test('listFarmers takes day 0 from the active cycle that was edited last', async () => {
+  const context = await openContext([ramesh]);
+  const cycles = [
+    { defoliationDate: '2027-01-01', updatedAt: '2027-02-01T00:00:00.000Z' },
+    { defoliationDate: '2027-01-02', updatedAt: '2027-02-02T00:00:00.000Z' },
+    {
+      defoliationDate: '2027-01-03',
+      updatedAt: '2027-02-03T00:00:00.000Z',
+      status: 'closed' as const,
+    },
+  ];
+  await storeRecords(context, {
+    seasonCycle: cycles.map((fields) => buildSeasonCycle({ farmerId: ramesh.id, ...fields })),
+  });
+
+  expect(await listFarmers(context, ALL_ACTIVE)).toMatchObject([{ dayZero: '2027-01-02' }]);
 });
 
 describe('listFarmersWithPhone', () => {

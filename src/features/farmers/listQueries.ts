@@ -1,14 +1,20 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 
-import { isAnyOf, matchesSearch } from '@/database/conditions';
+import { countWhere } from '@/database/aggregates';
+import { matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { findRecord } from '@/database/rows';
 import { bills } from '@/database/tables/bills';
 import { farmers } from '@/database/tables/farmers';
 import type { MemberContext } from '@/database/types';
-import type { MinorUnits } from '@/domain/records';
+import type { CalendarDate, MinorUnits } from '@/domain/records';
 import { sumBalances } from '@/features/bills/conditions';
-import { getActiveCycle, getActiveCyclesByFarmer, type CycleRow } from '@/features/seasons/queries';
+import {
+  getActiveCycle,
+  getActiveCyclesByFarmer,
+  selectDayZero,
+  type CycleRow,
+} from '@/features/seasons/queries';
 
 export type FarmerRow = RecordRow<'farmer'>;
 
@@ -23,16 +29,22 @@ export interface FarmerSearch {
   limit: number;
 }
 
+const FARMERS_BY_NAME = [farmers.sortKey, farmers.id];
+
+function matchesFarmerSearch({ searchText, isArchived }: FarmerSearch): SQL | undefined {
+  return and(eq(farmers.archived, isArchived), matchesSearch(searchText, farmers.searchText));
+}
+
 export async function searchFarmers(
   context: MemberContext,
-  { searchText, isArchived, limit }: FarmerSearch,
+  search: FarmerSearch,
 ): Promise<FarmerSummary[]> {
   const rows = await context.database
     .select()
     .from(farmers)
-    .where(and(eq(farmers.archived, isArchived), matchesSearch(searchText, farmers.searchText)))
-    .orderBy(farmers.sortKey, farmers.id)
-    .limit(limit);
+    .where(matchesFarmerSearch(search))
+    .orderBy(...FARMERS_BY_NAME)
+    .limit(search.limit);
   const farmerIds = rows.map((farmer) => farmer.id);
   const cyclesByFarmer = await getActiveCyclesByFarmer(context.database, farmerIds);
   return rows.map((farmer) => ({
@@ -53,15 +65,12 @@ export async function countFarmers(
   context: MemberContext,
   { searchText }: { searchText: string },
 ): Promise<{ activeCount: number; archivedCount: number }> {
-  const rows = await context.database
-    .select({ isArchived: farmers.archived, farmerCount: count() })
+  const [counts] = await context.database
+    .select({ totalCount: count(), archivedCount: countWhere(eq(farmers.archived, true)) })
     .from(farmers)
-    .where(matchesSearch(searchText, farmers.searchText))
-    .groupBy(farmers.archived);
-  return {
-    activeCount: rows.find((row) => !row.isArchived)?.farmerCount ?? 0,
-    archivedCount: rows.find((row) => row.isArchived)?.farmerCount ?? 0,
-  };
+    .where(matchesSearch(searchText, farmers.searchText));
+  const { totalCount = 0, archivedCount = 0 } = counts ?? {};
+  return { activeCount: totalCount - archivedCount, archivedCount };
 }
 
 export async function hasAnyFarmer(context: MemberContext): Promise<boolean> {
@@ -69,24 +78,26 @@ export async function hasAnyFarmer(context: MemberContext): Promise<boolean> {
   return rows.length > 0;
 }
 
-export interface FarmerListItem extends FarmerSummary {
-  balance: MinorUnits;
-}
+export type FarmerListItem = Pick<
+  FarmerRow,
+  'id' | 'name' | 'plotName' | 'village' | 'crop' | 'areaAcres' | 'syncStatus'
+> & { dayZero: CalendarDate | null; balance: MinorUnits };
 
-export async function listFarmers(
-  context: MemberContext,
+/** Runs on each keystroke, so it reads only what a row shows, in one statement. */
+export function listFarmers(
+  { database }: MemberContext,
   search: FarmerSearch,
 ): Promise<FarmerListItem[]> {
-  const summaries = await searchFarmers(context, search);
-  const farmerIds = summaries.map(({ farmer }) => farmer.id);
-  const dues = await context.database
-    .select({ farmerId: bills.farmerId, balance: sumBalances() })
+  const { id, name, plotName, village, crop, areaAcres, syncStatus } = farmers;
+  const dayZero = selectDayZero(database);
+  const balance = sql<MinorUnits>`${database
+    .select({ balance: sumBalances() })
     .from(bills)
-    .where(isAnyOf(bills.farmerId, farmerIds))
-    .groupBy(bills.farmerId);
-  const balances = new Map(dues.map(({ farmerId, balance }) => [farmerId, balance]));
-  return summaries.map((summary) => ({
-    ...summary,
-    balance: balances.get(summary.farmer.id) ?? 0,
-  }));
+    .where(eq(bills.farmerId, farmers.id))}`;
+  return database
+    .select({ id, name, plotName, village, crop, areaAcres, syncStatus, dayZero, balance })
+    .from(farmers)
+    .where(matchesFarmerSearch(search))
+    .orderBy(...FARMERS_BY_NAME)
+    .limit(search.limit);
 }

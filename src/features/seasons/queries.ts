@@ -1,16 +1,20 @@
-import { and, asc, desc, eq } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { findRecord } from '@/database/rows';
+import { farmers } from '@/database/tables/farmers';
 import { seasonCycles } from '@/database/tables/seasonCycles';
 import type { DatabaseReader, MemberContext } from '@/database/types';
 import { groupBy } from '@/domain/groupBy';
-import type { Farmer } from '@/domain/records';
+import type { CalendarDate, Farmer } from '@/domain/records';
 
 export type CycleRow = RecordRow<'seasonCycle'>;
 
+const IS_ACTIVE = eq(seasonCycles.status, 'active');
 /** Until the next sync a farmer may have two active cycles. The later edit, which wins, is first. */
+const LATEST_EDIT_FIRST = desc(seasonCycles.updatedAt);
+
 export function listActiveCycles(
   reader: DatabaseReader,
   farmerIds: readonly string[],
@@ -18,8 +22,18 @@ export function listActiveCycles(
   return reader
     .select()
     .from(seasonCycles)
-    .where(and(isAnyOf(seasonCycles.farmerId, farmerIds), eq(seasonCycles.status, 'active')))
-    .orderBy(desc(seasonCycles.updatedAt));
+    .where(and(isAnyOf(seasonCycles.farmerId, farmerIds), IS_ACTIVE))
+    .orderBy(LATEST_EDIT_FIRST);
+}
+
+/** A field for a query on `farmers`: the defoliationDate of the active cycle, or null. */
+export function selectDayZero(reader: DatabaseReader): SQL<CalendarDate | null> {
+  return sql`${reader
+    .select({ dayZero: seasonCycles.defoliationDate })
+    .from(seasonCycles)
+    .where(and(eq(seasonCycles.farmerId, farmers.id), IS_ACTIVE))
+    .orderBy(LATEST_EDIT_FIRST)
+    .limit(1)}`;
 }
 
 /** Omits the farmers who have no active cycle. */
