@@ -1,5 +1,6 @@
-import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
+import { sumColumn } from '@/database/aggregates';
 import { isAnyOf } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { findRecord } from '@/database/rows';
@@ -95,6 +96,18 @@ export async function getDefaultConsultancyId(
   return first && !second ? first.id : null;
 }
 
+/**
+ * A field for a query on `consultancies`: the fee less its bills that are not cancelled, or 0.
+ * The bills count before their discounts, so that a discount is never billed again.
+ */
+export function selectUnbilledAmount(reader: DatabaseReader): SQL<MinorUnits> {
+  const billedSubtotal = reader
+    .select({ subtotal: sumColumn(bills.subtotal) })
+    .from(bills)
+    .where(and(eq(bills.consultancyId, consultancies.id), ne(bills.status, 'cancelled')));
+  return sql`max(${consultancies.fee} - ${billedSubtotal}, 0)`;
+}
+
 export interface ConsultancyDetail extends ConsultancySummary {
   farmer: Farmer;
   counts: { visits: number; bills: number };
@@ -102,7 +115,6 @@ export interface ConsultancyDetail extends ConsultancySummary {
   billedAmount: MinorUnits;
   discountAmount: MinorUnits;
   paidAmount: MinorUnits;
-  /** The fee less those bills before their discounts, so that a discount is never billed again. */
   unbilledAmount: MinorUnits;
 }
 
@@ -127,6 +139,10 @@ export async function getConsultancyDetail(
   const countedBills = linkedBills.filter((bill) => bill.status !== 'cancelled');
   const subtotal = sumAmounts(countedBills.map((bill) => bill.subtotal));
   const billedAmount = sumAmounts(countedBills.map((bill) => bill.total));
+  const [unbilled] = await database
+    .select({ amount: selectUnbilledAmount(database) })
+    .from(consultancies)
+    .where(eq(consultancies.id, consultancyId));
   return {
     ...summary,
     farmer,
@@ -137,6 +153,6 @@ export async function getConsultancyDetail(
     billedAmount,
     discountAmount: subtotal - billedAmount,
     paidAmount: sumAmounts(countedBills.map((bill) => bill.paidAmount)),
-    unbilledAmount: Math.max(summary.consultancy.fee - subtotal, 0),
+    unbilledAmount: unbilled?.amount ?? 0,
   };
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { sumColumn } from '@/database/aggregates';
 import { bills } from '@/database/tables/bills';
@@ -18,6 +18,7 @@ import {
 } from '@/domain/records';
 import { sumBalances } from '@/features/bills/conditions';
 import { matchesMember } from '@/features/calendar/conditions';
+import { selectUnbilledAmount } from '@/features/consultancies/queries';
 
 import { isCollectedPayment, isOpenBill, type ReportFilter } from './conditions';
 
@@ -89,8 +90,7 @@ async function listDuesByAge(
 
 /** A fee is agreed once its consultancy is active or completed, whatever its period. */
 function selectUnbilledFees(reader: DatabaseReader, memberId: string | null) {
-  // The subtotal includes a bill's discount, which must not be billed again.
-  const unbilledAmount = sql<MinorUnits>`${consultancies.fee} - ${sumColumn(bills.subtotal)}`;
+  const unbilledAmount = selectUnbilledAmount(reader);
   return reader
     .select({
       consultancyId: consultancies.id,
@@ -102,15 +102,13 @@ function selectUnbilledFees(reader: DatabaseReader, memberId: string | null) {
     })
     .from(consultancies)
     .innerJoin(farmers, eq(farmers.id, consultancies.farmerId))
-    .leftJoin(bills, and(eq(bills.consultancyId, consultancies.id), ne(bills.status, 'cancelled')))
     .where(
       and(
         inArray(consultancies.status, ['active', 'completed']),
         matchesMember(consultancies.createdBy, memberId),
+        gt(unbilledAmount, 0),
       ),
     )
-    .groupBy(consultancies.id)
-    .having(gt(unbilledAmount, 0))
     .as('unbilledFees');
 }
 
