@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/errors';
+import { setWalPageLimit, WAL_PAGE_LIMITS } from '@/database/checkpoints';
 import { SCHEMA_VERSION } from '@/database/memberDatabase';
 
 import { parseChangesPage, type ChangesPage } from './replies';
@@ -29,6 +30,7 @@ async function storePage(scope: WriteScope, page: ChangesPage): Promise<boolean>
   if (resyncMode !== null) await markDelivered(scope, resyncMode, page.changes);
   await applyServerChanges(scope, page.changes);
   await writeSyncValue(transaction, 'cursor', page.cursor);
+  await setWalPageLimit(transaction, page.hasMore ? WAL_PAGE_LIMITS.bulk : WAL_PAGE_LIMITS.default);
   if (page.hasMore) return true;
 
   if (resyncMode !== null) await finishResync(scope, resyncMode);

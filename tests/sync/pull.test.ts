@@ -1,3 +1,6 @@
+import { sql } from 'drizzle-orm';
+
+import { WAL_PAGE_LIMITS } from '@/database/checkpoints';
 import { findRecord } from '@/database/rows';
 import { farmers } from '@/database/tables/farmers';
 import { visits } from '@/database/tables/visits';
@@ -93,6 +96,20 @@ test('an interrupted first sync resumes from its last page after a restart', asy
   });
   expect(phone.engine.getState()).toMatchObject({ isFirstSync: false, receivedCount: 4 });
   expect(await phone.database.$count(farmers)).toBe(6);
+});
+
+test('checkpoints are deferred only until the last page of a pull', async () => {
+  const phone = await openTestPhone((await createTestClinic()).admin, { skipsFirstSync: true });
+  const readWalPageLimit = () => phone.database.values(sql`PRAGMA wal_autocheckpoint`);
+  phone.device.network.addFault('/sync/changes', limitPageToTwo, 1);
+  phone.device.network.addFault('/sync/changes', dropRequest, 1);
+  await phone.sync();
+  const limitAfterFirstPage = await readWalPageLimit();
+
+  await phone.sync();
+
+  expect(limitAfterFirstPage).toEqual([[WAL_PAGE_LIMITS.bulk]]);
+  expect(await readWalPageLimit()).toEqual([[WAL_PAGE_LIMITS.default]]);
 });
 
 test('a page whose cursor cannot be stored is rolled back and pulled again', async () => {
