@@ -214,7 +214,9 @@ describe('a replaced edit', () => {
     await updateRecord(phone, 'farmer', farmer.id, { village: 'Jat' });
     // The edit stays older than the admin's after the server corrects the phone's clock.
     await phone.device.clock.advance(600_000);
-    await seedRecords(clinic.admin, { farmer: [{ ...farmer, village: 'Mohol' }] });
+    const adminPhone = await openTestPhone(clinic.admin);
+    await updateRecord(adminPhone, 'farmer', farmer.id, { village: 'Mohol' });
+    await adminPhone.sync();
     const app = await openSyncStatus(phone);
     await app.press(/Differs: Village$/);
     return app;
