@@ -10,7 +10,7 @@ import { discardDraft } from '@/sync/drafts';
 import { getDraftKey } from './formDrafts';
 
 /** The draft of a removed record can never be saved, so leaving its screen deletes it. */
-function useOrphanedDraftCleanup(isOrphaned: boolean): void {
+export function useOrphanedDraftCleanup(isOrphaned: boolean): void {
   const context = useMemberContext();
   const navigation = useNavigation();
   const { name, params = {} } = useRoute();

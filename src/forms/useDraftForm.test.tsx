@@ -1,13 +1,12 @@
 /** Exercises useDraftForm and FormLoader through the Farmer Form of the real app. */
 import { fireEvent } from '@testing-library/react-native';
 
-import { openMemberDatabase } from '@/database/memberDatabase';
 import { deleteFarmer } from '@/features/farmers/commands';
-import { listDrafts } from '@/sync/drafts';
 
 import { openSignedInApp, type TestApp } from '../../tests/support/app';
 import { buildFarmer } from '../../tests/support/builders';
 import { createTestClinic, type TestAccount } from '../../tests/support/clinic';
+import { waitForStoredDrafts } from '../../tests/support/drafts';
 import { openFarmer } from '../../tests/support/farmerScreens';
 import { openTestPhone } from '../../tests/support/phone';
 import { fetchServerRecords, seedRecords } from '../../tests/support/seed';
@@ -38,13 +37,9 @@ async function fillNewForm() {
   return app;
 }
 
-async function waitForDrafts(app: TestApp, expectedValues: object[]) {
-  const database = await openMemberDatabase(app.device.services.sqlite, admin.id);
-  await waitUntil(async () =>
-    expect(await listDrafts(database)).toMatchObject(
-      expectedValues.map((values) => ({ value: { values } })),
-    ),
-  );
+function waitForDrafts(app: TestApp, expectedValues: object[]) {
+  const expectedDrafts = expectedValues.map((values) => ({ values }));
+  return waitForStoredDrafts(app, admin, expectedDrafts);
 }
 
 async function killAndReopenNewForm(app: TestApp) {

@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { CalendarDate, Language } from '@/domain/records';
-import type { ItemReference } from '@/features/catalog/levels';
+import type { ItemSheetParams } from '@/features/catalog/forms/editedItem';
 import type { Figure, ReportFilter } from '@/features/reports/conditions';
 
 export type AuthRoutes = {
@@ -47,7 +47,8 @@ export type RootRoutes = {
   Templates: undefined;
   TemplateForm: { templateId?: string; sourceVisitId?: string };
 
-  BillDetail: { billId: string; editedPaymentId?: string };
+  /** `recordsPayment` or `editedPaymentId` opens the payment sheet. */
+  BillDetail: { billId: string; recordsPayment?: boolean; editedPaymentId?: string };
   BillForm: { billId?: string; farmerId?: string; consultancyId?: string; billsFee?: boolean };
   ReceivePayment: { farmerId: string };
   /** The payments' shared receiptId, or the id of a payment that has none. */
@@ -58,8 +59,8 @@ export type RootRoutes = {
   ReportRecords: { figure: Figure; filter: ReportFilter };
   MonthEnd: { memberId: string | null };
 
-  /** With `editedItem`, the screen opens that item's sheet and closes with it. */
-  Catalog: { editedItem?: ItemReference } | undefined;
+  /** The params open an item's sheet. A screen that opened with them closes with that sheet. */
+  Catalog: ItemSheetParams | undefined;
   ProductForm: { typeName?: string };
   ClinicSettings: undefined;
   ClinicForm: { section: 'profile' | 'billing' } | { section: 'reminder'; language: Language };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   Text,
 } from '@/components';
 import { getBillBalance } from '@/domain/bills';
+import { useOrphanedDraftCleanup } from '@/forms/FormLoader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useMemberContext, useSyncEngine } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -37,11 +38,13 @@ function LoadedBill({
   const engine = useSyncEngine();
   const sendReminder = useSendReminder();
   const pdf = usePdfSharing(farmer.phone, () => loadBillDocument(context, { billId: bill.id }));
-  const [isRecording, setIsRecording] = useState(false);
+  const { billId, recordsPayment, editedPaymentId } = route.params;
   const hasBalance = getBillBalance(bill) > 0;
   const editedPayment = paymentEntries
     .map(({ payment }) => payment)
-    .find((payment) => payment.id === route.params.editedPaymentId && payment.isRejected);
+    .find((payment) => payment.id === editedPaymentId && payment.isRejected);
+  useOrphanedDraftCleanup(editedPaymentId !== undefined && !editedPayment);
+  const closeSheet = (): void => navigation.replaceParams({ billId });
 
   return (
     <StackScreen
@@ -52,7 +55,7 @@ function LoadedBill({
           <Button
             className="flex-1"
             label={t('bills.payment.record')}
-            onPress={() => setIsRecording(true)}
+            onPress={() => navigation.replaceParams({ billId, recordsPayment: true })}
           />
         )
       }
@@ -99,17 +102,13 @@ function LoadedBill({
             key={entry.payment.id}
             {...entry}
             bill={bill}
-            onEdit={() => navigation.setParams({ editedPaymentId: entry.payment.id })}
+            onEdit={() => navigation.replaceParams({ billId, editedPaymentId: entry.payment.id })}
           />
         ))}
       </ScrollContent>
-      {isRecording && <PaymentSheet bill={bill} onClose={() => setIsRecording(false)} />}
+      {recordsPayment && <PaymentSheet bill={bill} onClose={closeSheet} />}
       {editedPayment && (
-        <PaymentSheet
-          bill={bill}
-          editedPayment={editedPayment}
-          onClose={() => navigation.setParams({ editedPaymentId: undefined })}
-        />
+        <PaymentSheet bill={bill} editedPayment={editedPayment} onClose={closeSheet} />
       )}
     </StackScreen>
   );
@@ -118,6 +117,7 @@ function LoadedBill({
 export function BillDetailScreen(props: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useLocalQuery(getBillDetail, { billId: props.route.params.billId });
+  useOrphanedDraftCleanup(query.data === null);
   return (
     <ScreenLoader title={t('bills.bill')} query={query}>
       {(detail) => <LoadedBill {...props} detail={detail} />}

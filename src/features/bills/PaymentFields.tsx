@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,10 +8,10 @@ import { PAYMENT_METHODS, type MinorUnits } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 
-import type { PaymentFormValues, PaymentInput } from './paymentSchema';
+import type { PaymentForm } from './paymentSchema';
 
 interface PaymentFieldsProps {
-  form: UseFormReturn<PaymentFormValues, unknown, PaymentInput>;
+  form: PaymentForm;
   /** The amount that "Full balance" enters. */
   balance: MinorUnits;
 }

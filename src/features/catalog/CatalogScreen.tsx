@@ -14,19 +14,13 @@ import {
 import { SyncBanner } from '@/features/sync/SyncBanner';
 import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useIsAdmin, useMemberContext, useSyncEngine } from '@/session/hooks';
+import { useIsAdmin, useSyncEngine } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { CatalogTreeRow } from './CatalogTreeRow';
-import {
-  createNewChild,
-  createNewType,
-  createStoredItem,
-  type EditedItem,
-} from './forms/editedItem';
-import { ItemEditor } from './forms/ItemEditor';
-import { StoredItemEditor } from './forms/StoredItemEditor';
+import { CatalogItemSheet } from './forms/CatalogItemSheet';
 import { ItemMenu } from './ItemMenu';
+import { getItemReference } from './levels';
 import { listProductTypes } from './queries';
 import type { CatalogRow } from './treeQueries';
 import { useCatalogTree } from './useCatalogTree';
@@ -34,14 +28,20 @@ import { useCatalogTree } from './useCatalogTree';
 export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
-  const { services } = useMemberContext();
   const engine = useSyncEngine();
   const isFirstSync = useIsFirstSyncRunning();
   const { rows, searchText, setSearchText, setExpanded } = useCatalogTree();
   const { data: types = [] } = useLocalQuery(listProductTypes);
   const [menuRow, setMenuRow] = useState<CatalogRow | null>(null);
-  const [editedItem, setEditedItem] = useState<EditedItem | null>(null);
   const hasItems = types.length > 0;
+  const { params = {} } = route;
+  const hasSheet = params.editedItem !== undefined || params.newItem !== undefined;
+  const [closesWithSheet] = useState(hasSheet);
+
+  function closeSheet(): void {
+    if (closesWithSheet) navigation.goBack();
+    else navigation.replaceParams({});
+  }
 
   // A new product or type may not match the search, so adding one ends the search.
   function addProduct(typeName?: string): void {
@@ -51,13 +51,13 @@ export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>)
 
   function addType(): void {
     setSearchText('');
-    setEditedItem(createNewType(services.createId()));
+    navigation.replaceParams({ newItem: { parent: null } });
   }
 
   function addChild(parent: CatalogRow): void {
     if (parent.level === 'productType') return addProduct(parent.record.name);
     setExpanded(parent.record.id, true);
-    setEditedItem(createNewChild(parent, services.createId()));
+    navigation.replaceParams({ newItem: { parent: getItemReference(parent) } });
   }
 
   const addProductAction = {
@@ -128,14 +128,13 @@ export function CatalogScreen({ navigation, route }: RootScreenProps<'Catalog'>)
       {menuRow && (
         <ItemMenu
           row={menuRow}
-          onEdit={() => setEditedItem(createStoredItem(menuRow, types))}
+          onEdit={() => navigation.replaceParams({ editedItem: getItemReference(menuRow) })}
           onAddChild={() => addChild(menuRow)}
           onClose={() => setMenuRow(null)}
         />
       )}
-      {editedItem && <ItemEditor item={editedItem} onClose={() => setEditedItem(null)} />}
-      {isAdmin && route.params?.editedItem && (
-        <StoredItemEditor reference={route.params.editedItem} onClose={() => navigation.goBack()} />
+      {isAdmin && hasSheet && (
+        <CatalogItemSheet key={JSON.stringify(params)} params={params} onClose={closeSheet} />
       )}
     </StackScreen>
   );

@@ -6,7 +6,7 @@ import { joinParts } from '@/domain/text';
 import { useMemberContext } from '@/session/hooks';
 
 import { setItemActive } from './commands';
-import { getDistinctPackSize, getItemName, LEVELS } from './levels';
+import { getDistinctPackSize, getItemName, getItemReference, LEVELS } from './levels';
 import { countAvailableVariants } from './queries';
 import type { CatalogRow } from './treeQueries';
 
@@ -25,7 +25,7 @@ export function ItemMenu({ row, onEdit, onAddChild, onClose }: ItemMenuProps): R
   const { level, record, inactiveAncestorName } = row;
   const { childLevel } = LEVELS[level];
   const name = getItemName(row);
-  const reference = { level, id: record.id };
+  const reference = getItemReference(row);
 
   function describeHiddenVariants(count: number): string {
     if (count === 0) return t('catalog.deactivate.hidesNothing');

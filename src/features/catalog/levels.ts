@@ -54,6 +54,10 @@ export const LEVELS: Record<CatalogLevel, LevelDefinition> = {
   },
 };
 
+export function getItemReference({ level, record }: CatalogItem): ItemReference {
+  return { level, id: record.id };
+}
+
 export function getItemName(item: CatalogItem): string {
   return item.level === 'variant' ? item.record.label : item.record.name;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,17 +22,11 @@ import { allocatePayment } from '@/domain/dues';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { AmountHeadline } from '@/features/bills/AmountHeadline';
 import { PaymentFields } from '@/features/bills/PaymentFields';
-import {
-  getNewPaymentValues,
-  paymentSchema,
-  type PaymentInput,
-} from '@/features/bills/paymentSchema';
+import { paymentSchema, type PaymentInput } from '@/features/bills/paymentSchema';
+import { usePaymentForm } from '@/features/bills/usePaymentForm';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
-import { useDraftForm } from '@/forms/useDraftForm';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useMemberContext } from '@/session/hooks';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { AllocationCard } from './AllocationCard';
@@ -50,19 +44,16 @@ interface ReceivePaymentFormProps extends FarmerAccount {
 function ReceivePaymentForm(props: ReceivePaymentFormProps): ReactElement {
   const { farmer, openBills } = props;
   const { t } = useTranslation();
-  const context = useMemberContext();
   const navigation = useNavigation<ScreenProps['navigation']>();
   const goBackAction = useGoBackAction();
   const format = useFormat();
-  const today = useToday();
   const showToast = useToast();
-  const [defaultValues] = useState(() => getNewPaymentValues(context.services.createId(), today));
-  const { form, handleSave } = useDraftForm({ schema: paymentSchema, defaultValues });
+  const balance = getOutstandingBalance(openBills);
+  const { form, handleSave } = usePaymentForm(balance);
 
   const amountText = useWatch({ control: form.control, name: 'amount' });
   const amount = paymentSchema.shape.amount.safeParse(amountText).data ?? 0;
   const preview = allocatePayment(openBills, amount);
-  const balance = getOutstandingBalance(openBills);
   const name = getFarmerDisplayName(farmer);
 
   async function submitPayment(input: PaymentInput, saveContext: MemberContext): Promise<void> {
@@ -77,7 +68,7 @@ function ReceivePaymentForm(props: ReceivePaymentFormProps): ReactElement {
     }
   }
 
-  // useDraftForm has run by now, so leaving also deletes a draft that can no longer be saved.
+  // usePaymentForm has run by now, so leaving also deletes a draft that can no longer be saved.
   if (props.isSettled && balance === 0) {
     return (
       <StackScreen title={t('collections.receive.title')}>

@@ -25,6 +25,12 @@ const TITLED_ROUTES = [
   'ClinicForm',
 ] as const;
 
+/** These screens hold their form in a sheet, and share the title of the equivalent full screen. */
+const SHEET_TITLE_ROUTES: Partial<Record<string, (typeof TITLED_ROUTES)[number]>> = {
+  BillDetail: 'ReceivePayment',
+  Catalog: 'ProductForm',
+};
+
 interface DraftRowProps {
   form: UnfinishedForm;
   hasDivider: boolean;
@@ -38,7 +44,9 @@ function DraftRow({ form, hasDivider }: DraftRowProps): ReactElement {
   const showToast = useToast();
   const format = useFormat();
   const today = useToday();
-  const titledRoute = TITLED_ROUTES.find((routeName) => routeName === form.routeName);
+  const titledRoute =
+    SHEET_TITLE_ROUTES[form.routeName] ??
+    TITLED_ROUTES.find((routeName) => routeName === form.routeName);
   const title = t(`home.drafts.titles.${titledRoute ?? 'other'}`);
   const name = joinParts([title, form.subject]);
   const date = format.formatRelativeDate(getLocalDate(form.updatedAt), today);

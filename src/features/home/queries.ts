@@ -6,7 +6,7 @@ import { variants } from '@/database/tables/variants';
 import { visits } from '@/database/tables/visits';
 import type { MemberContext } from '@/database/types';
 import { getFarmerDisplayName } from '@/domain/farmers';
-import type { CalendarDate, Instant } from '@/domain/records';
+import type { Bill, CalendarDate, Instant } from '@/domain/records';
 import { isVisitInRange } from '@/features/calendar/conditions';
 import { selectVisitSummaries, type VisitSummary } from '@/features/calendar/queries';
 import { hasAnyFarmer } from '@/features/farmers/listQueries';
@@ -53,9 +53,13 @@ export interface UnfinishedForm extends Pick<FormDraft, 'routeName' | 'params'> 
   subject: string;
 }
 
-function getFarmerId({ values, params }: FormDraft): string {
-  const farmerId = values.farmerId ?? params.farmerId;
-  return typeof farmerId === 'string' ? farmerId : '';
+function getText(value: unknown): string {
+  return typeof value === 'string' ? value : '';
+}
+
+function getFarmerId({ values, params }: FormDraft, draftBills: readonly Bill[]): string {
+  const bill = draftBills.find(({ id }) => id === params.billId);
+  return getText(values.farmerId ?? params.farmerId ?? bill?.farmerId);
 }
 
 /** Returns the most recently edited form first. */
@@ -64,10 +68,13 @@ export async function listUnfinishedForms({ database }: MemberContext): Promise<
     const draft = parseFormDraft(value);
     return draft ? [{ ...draft, draftKey: key, updatedAt }] : [];
   });
-  const draftFarmers = await listRecords(database, 'farmer', drafts.map(getFarmerId));
-  return drafts.map(({ draftKey, updatedAt, ...draft }) => {
-    const farmer = draftFarmers.find(({ id }) => id === getFarmerId(draft));
-    const typedName = typeof draft.values.name === 'string' ? draft.values.name : '';
+  const billIds = drafts.map(({ params }) => getText(params.billId));
+  const draftBills = await listRecords(database, 'bill', billIds);
+  const farmerIds = drafts.map((draft) => getFarmerId(draft, draftBills));
+  const draftFarmers = await listRecords(database, 'farmer', farmerIds);
+  return drafts.map(({ draftKey, updatedAt, ...draft }, index) => {
+    const farmer = draftFarmers.find(({ id }) => id === farmerIds[index]);
+    const typedName = getText(draft.values.name ?? draft.values.label);
     const subject = farmer ? getFarmerDisplayName(farmer) : typedName;
     return { draftKey, updatedAt, routeName: draft.routeName, params: draft.params, subject };
   });

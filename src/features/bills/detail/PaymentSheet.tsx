@@ -1,23 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, formatFieldMessage, useToast } from '@/components';
+import type { MemberContext } from '@/database/types';
 import { getBillBalance } from '@/domain/bills';
 import type { Bill, Payment } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
-import { useMemberContext } from '@/session/hooks';
 
 import { recordPayment } from '../commands';
 import { PaymentFields } from '../PaymentFields';
-import {
-  getNewPaymentValues,
-  getStoredPaymentValues,
-  paymentSchema,
-  type PaymentInput,
-} from '../paymentSchema';
+import type { PaymentInput } from '../paymentSchema';
+import { usePaymentForm } from '../usePaymentForm';
 
 interface PaymentSheetProps {
   bill: Bill;
@@ -28,23 +21,21 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({ bill, editedPayment, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const format = useFormat();
-  const today = useToday();
   const showToast = useToast();
-  const [defaultValues] = useState(() =>
-    editedPayment
-      ? getStoredPaymentValues(editedPayment)
-      : getNewPaymentValues(context.services.createId(), today),
-  );
-  const form = useForm({ resolver: zodResolver(paymentSchema), defaultValues });
   const balance = getBillBalance(bill);
   const balanceText = format.formatMoney(balance);
+  const { form, handleSave, closeDraft } = usePaymentForm(balance, editedPayment);
 
-  async function submitPayment(input: PaymentInput): Promise<void> {
-    const result = await recordPayment(context, { ...input, billId: bill.id });
+  function closeSheet(): void {
+    closeDraft();
+    onClose();
+  }
+
+  async function submitPayment(input: PaymentInput, saveContext: MemberContext): Promise<void> {
+    const result = await recordPayment(saveContext, { ...input, billId: bill.id });
     if (result === 'saved') {
-      onClose();
+      closeSheet();
       showToast(t('bills.payment.saved', { amount: format.formatMoney(input.amount) }));
     } else {
       const message = formatFieldMessage(`bills.errors.${result}`, { balance: balanceText });
@@ -55,7 +46,7 @@ export function PaymentSheet({ bill, editedPayment, onClose }: PaymentSheetProps
   return (
     <BottomSheet
       isOpen
-      onClose={onClose}
+      onClose={closeSheet}
       isDirty={form.formState.isDirty}
       title={t(editedPayment ? 'bills.payment.edit' : 'bills.payment.record')}
       subtitle={t('bills.balanceAmount', { amount: balanceText })}
@@ -63,7 +54,7 @@ export function PaymentSheet({ bill, editedPayment, onClose }: PaymentSheetProps
         <Button
           className="flex-1"
           label={t('bills.payment.save')}
-          onPress={form.handleSubmit(submitPayment)}
+          onPress={handleSave(submitPayment)}
         />
       }
     >

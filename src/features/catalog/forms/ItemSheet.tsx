@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, useForm, type FieldValues, type Resolver } from 'react-hook-form';
+import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { BottomSheet, Button, TextField, useToast } from '@/components';
 import type { MemberContext } from '@/database/types';
-import { useMemberContext } from '@/session/hooks';
+import { useDraftForm } from '@/forms/useDraftForm';
 
 import type { SaveResult } from '../commands';
 import type { EditedItem } from './editedItem';
@@ -30,33 +29,30 @@ export function ItemSheet<Output>({
   children,
 }: ItemSheetProps<Output>): ReactElement {
   const { t } = useTranslation();
-  const context = useMemberContext();
   const showToast = useToast();
-  const form = useForm<FieldValues, unknown, Output>({
-    resolver: zodResolver(schema) as Resolver<FieldValues, unknown, Output>,
-    defaultValues: values,
-  });
+  const { form, handleSave, closeDraft } = useDraftForm({ schema, defaultValues: values });
 
-  async function submitItem(input: Output): Promise<void> {
-    const result = await save(context, input);
+  function closeSheet(): void {
+    closeDraft();
+    onClose();
+  }
+
+  async function submitItem(input: Output, saveContext: MemberContext): Promise<void> {
+    const result = await save(saveContext, input);
     if (result !== 'saved') return setSaveError(form.setError, level, result);
     showToast(t('catalog.saved'));
-    onClose();
+    closeSheet();
   }
 
   return (
     <BottomSheet
       isOpen
-      onClose={onClose}
+      onClose={closeSheet}
       isDirty={form.formState.isDirty}
       title={t(isNew ? `catalog.add.${level}` : `catalog.edit.${level}`)}
       subtitle={parentName}
       footer={
-        <Button
-          className="flex-1"
-          label={t('common.save')}
-          onPress={form.handleSubmit(submitItem)}
-        />
+        <Button className="flex-1" label={t('common.save')} onPress={handleSave(submitItem)} />
       }
     >
       <TextField

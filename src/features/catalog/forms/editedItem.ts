@@ -3,8 +3,14 @@ import type { z } from 'zod';
 import { formatAmountInput } from '@/domain/money';
 import type { ProductType } from '@/domain/records';
 
-import { getItemName, type CatalogItem } from '../levels';
+import { getItemName, type CatalogItem, type ItemReference } from '../levels';
 import type { productSchema, productTypeSchema, subProductSchema, variantSchema } from '../schemas';
+
+export interface ItemSheetParams {
+  editedItem?: ItemReference;
+  /** A null parent adds a product type. */
+  newItem?: { parent: ItemReference | null };
+}
 
 /** The item that a sheet edits or creates, with the values that its fields start from. */
 export type EditedItem = { isNew: boolean; parentName?: string } & (
