@@ -29,3 +29,16 @@ test('the longest interval of a crop applies', () => {
     daysToHarvest: 19,
   });
 });
+
+test('the longest interval applies across the names of one crop', () => {
+  const intervals = [
+    { crop: 'Grapes', days: 14 },
+    { crop: 'अंगूर', days: 30 },
+    { crop: 'Mango', days: 60 },
+  ];
+  const cycle = { ...CYCLE, crop: 'द्राक्ष' };
+  expect(checkPreHarvestInterval('2027-03-01', intervals, cycle)).toMatchObject({
+    status: 'inside',
+    intervalDays: 30,
+  });
+});

@@ -1,6 +1,6 @@
+import { isSameCrop } from './crops';
 import { countDaysBetween } from './dates';
 import type { CalendarDate, PreHarvestInterval, SeasonCycle } from './records';
-import { isSameCrop } from './seasons';
 
 export type PreHarvestCheck =
   | { status: 'inside' | 'clear'; intervalDays: number; daysToHarvest: number }

@@ -11,7 +11,3 @@ export function getDayNumber(cycle: CycleAnchor, date: CalendarDate): number {
 export function getDateOfDayNumber(cycle: CycleAnchor, dayNumber: number): CalendarDate {
   return addDays(cycle.defoliationDate, dayNumber);
 }
-
-export function isSameCrop(firstCrop: string, secondCrop: string): boolean {
-  return firstCrop.trim().toLowerCase() === secondCrop.trim().toLowerCase();
-}

@@ -243,7 +243,7 @@ describe('pre-harvest intervals', () => {
   test('the suggested crops are those of the seasons, the most frequent first', async () => {
     const context = await openLocalContext();
     const farmer = buildFarmer();
-    const seasonCycle = ['Grape', 'Pomegranate', 'pomegranate', ''].map((crop) =>
+    const seasonCycle = ['Grape', 'Pomegranate', 'pomegranate', 'डाळिंब', ''].map((crop) =>
       buildSeasonCycle({ farmerId: farmer.id, crop }),
     );
     await storeRecords(context, { farmer: [farmer], seasonCycle });

@@ -6,6 +6,8 @@ import { seasonCycles } from '@/database/tables/seasonCycles';
 import { subProducts } from '@/database/tables/subProducts';
 import { variants } from '@/database/tables/variants';
 import type { MemberContext } from '@/database/types';
+import { getCropKey } from '@/domain/crops';
+import { groupBy } from '@/domain/groupBy';
 import type { ProductType } from '@/domain/records';
 
 import { LEVELS, type ItemReference } from './levels';
@@ -35,14 +37,20 @@ export async function countAvailableVariants(
   return row?.variantCount ?? 0;
 }
 
-/** The most frequent crops, spelled as in the seasons, since an interval matches by that name. */
+/** The most frequent crops of the seasons, each under its most frequent name. */
 export async function listSeasonCrops({ database }: MemberContext): Promise<string[]> {
   const rows = await database
-    .select({ crop: sql<string>`min(${seasonCycles.crop})` })
+    .select({ crop: seasonCycles.crop, cycleCount: count() })
     .from(seasonCycles)
     .where(ne(seasonCycles.crop, ''))
-    .groupBy(sql`${seasonCycles.crop} collate nocase`)
-    .orderBy(desc(count()), seasonCycles.crop)
-    .limit(MAX_CROP_SUGGESTION_COUNT);
-  return rows.map((row) => row.crop);
+    .groupBy(seasonCycles.crop)
+    .orderBy(desc(count()), seasonCycles.crop);
+  return [...groupBy(rows, ({ crop }) => getCropKey(crop)).values()]
+    .map((cropRows) => ({
+      crop: cropRows[0].crop,
+      cycleCount: cropRows.reduce((sum, row) => sum + row.cycleCount, 0),
+    }))
+    .sort((first, second) => second.cycleCount - first.cycleCount)
+    .slice(0, MAX_CROP_SUGGESTION_COUNT)
+    .map(({ crop }) => crop);
 }

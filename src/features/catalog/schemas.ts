@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { formatFieldMessage } from '@/components/form/fieldMessage';
-import { isSameCrop } from '@/domain/seasons';
+import { isSameCrop } from '@/domain/crops';
 import {
   allowEmpty,
   amountSchema,

@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 
 import { Button, Card, Divider, SectionHeader, Text } from '@/components';
 import type { PurchaseInputs as Inputs } from '@/domain/purchases';
 import type { PrescriptionLine } from '@/domain/records';
 import { joinParts } from '@/domain/text';
+import { useSheetState } from '@/forms/formSheets';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
@@ -19,6 +21,8 @@ import {
 import { PurchaseSheet } from './purchases/PurchaseSheet';
 import { PurchaseTotals } from './purchases/PurchaseTotals';
 import { getPurchaseSuggestions } from './purchases/queries';
+
+const sheetTargetSchema = z.object({ type: z.literal('purchase') });
 
 interface PurchaseInputsProps {
   value: Inputs;
@@ -36,7 +40,7 @@ export function PurchaseInputs({
 }: PurchaseInputsProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { target, openSheet, closeSheet } = useSheetState(sheetTargetSchema);
   const { data: suggestedInputs } = useLocalQuery(getPurchaseSuggestions, { farmerId });
   if (lines.length === 0) return null;
 
@@ -64,7 +68,7 @@ export function PurchaseInputs({
 
   const editAction = {
     label: t(filledFields.length > 0 ? 'schedules.purchase.edit' : 'schedules.purchase.enter'),
-    onPress: () => setIsSheetOpen(true),
+    onPress: () => openSheet({ type: 'purchase' }),
   };
   return (
     <View className="gap-1.5">
@@ -97,7 +101,7 @@ export function PurchaseInputs({
         <Divider />
         <PurchaseTotals lines={lines} inputs={value} />
       </Card>
-      {isSheetOpen && (
+      {target && (
         <PurchaseSheet
           fields={fields}
           defaultValues={values}
@@ -105,9 +109,9 @@ export function PurchaseInputs({
           lines={lines}
           onSave={(inputs) => {
             onChange(inputs);
-            setIsSheetOpen(false);
+            closeSheet();
           }}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </View>

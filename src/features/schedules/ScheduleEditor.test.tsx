@@ -116,6 +116,22 @@ test('a last dose for another crop carries a warning', async () => {
   expect(await app.findByText('That was another crop. Check the dose.')).toBeOnTheScreen();
 });
 
+test('without a season, the last dose is compared with the farmer’s crop', async () => {
+  const clinic = await createClinicWithFarmer();
+  const grapeFarmer = buildFarmer({ name: 'Anita Shinde', crop: 'Grape' });
+  const lines = [buildPrescriptionLine({ variantId: clinic.variants[0].id })];
+  await seedRecords(clinic.consultant, {
+    farmer: [grapeFarmer],
+    visit: [buildLastVisit(clinic, { farmerId: grapeFarmer.id, lines })],
+  });
+  const app = await openVisitForm(clinic);
+
+  await app.press('Add product');
+  await app.press(/Leafguard/);
+
+  expect(await app.findByText('That was another crop. Check the dose.')).toBeOnTheScreen();
+});
+
 test('a line joins a tank when the consultant mixes it', async () => {
   const { app } = await openFormAfterVisit([{}]);
   await copyLastVisit(app);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen, TextField } from '@/components';
 import { FormLoader, RemovedRecordBanner } from '@/forms/FormLoader';
+import { SheetHostContext } from '@/forms/formSheets';
 import { useDraftForm } from '@/forms/useDraftForm';
 import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
 import { useMemberContext } from '@/session/hooks';
@@ -71,7 +72,9 @@ function VisitForm({
         label={t('visits.observations')}
         placeholder={t('visits.form.observationsPlaceholder')}
       />
-      <ScheduleFields control={control} />
+      <SheetHostContext value={draftForm.sheetHost}>
+        <ScheduleFields control={control} />
+      </SheetHostContext>
       <PhotoFields control={control} storedKeys={storedPhotoKeys} onAdd={addPhotos} />
     </FormScreen>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, IconButton, SectionHeader, Text, TextField } from '@/components';
+import { isSameCrop } from '@/domain/crops';
 import { MAX_LINE_COUNT } from '@/domain/limits';
-import { isSameCrop } from '@/domain/seasons';
 import { useLocalQuery } from '@/store/useLocalQuery';
 
 import { listSeasonCrops } from '../queries';

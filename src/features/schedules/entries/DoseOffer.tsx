@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
+import { isOtherCrop } from '@/domain/crops';
 import type { Dosage, PrescriptionLine } from '@/domain/records';
-import { isSameCrop } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalQuery } from '@/store/useLocalQuery';
@@ -20,8 +20,8 @@ interface DoseOfferProps {
   /** The schedule's lines. One of the same variant is more recent than any stored visit. */
   lines: PrescriptionLine[];
   visitId: string | null;
-  /** The crop of the visit's cycle, when it has one. */
-  crop: string | undefined;
+  /** Empty when it is unknown. */
+  crop: string;
 }
 
 /** Shows the variant's last dose and its source. Only a press puts it into the form. */
@@ -46,8 +46,8 @@ export function DoseOffer({ form, lines, visitId, crop }: DoseOfferProps): React
     ownLine || !last
       ? t('schedules.offer.inSchedule')
       : joinParts([format.formatDate(last.visitDate), last.farmerName, last.crop]);
-  const isOtherCrop = !ownLine && last?.crop && crop && !isSameCrop(last.crop, crop);
-  const warning = isOtherCrop ? t('schedules.offer.otherCrop') : null;
+  const isForOtherCrop = !ownLine && last && isOtherCrop(last.crop, crop);
+  const warning = isForOtherCrop ? t('schedules.offer.otherCrop') : null;
 
   function applyOffer(dosage: Dosage): void {
     for (const field of DOSAGE_FIELDS) {

@@ -1,11 +1,13 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 
 import { Card, Chip, SectionHeader, Text, useToast } from '@/components';
 import { MAX_LINE_COUNT } from '@/domain/limits';
 import type { CalendarDate } from '@/domain/records';
 import { createEntryIdSource, type Schedule } from '@/domain/schedule';
+import { useSheetState } from '@/forms/formSheets';
 
 import { ScheduleCards } from '../cards/ScheduleCards';
 import type { Timeline } from '../timeline';
@@ -16,10 +18,13 @@ import { MoveSheet } from './MoveSheet';
 import { removeEntry, saveInstruction, saveLine } from './scheduleEdits';
 import { VariantPickerSheet } from './VariantPickerSheet';
 
-type OpenSheet =
-  | { type: 'picker' | 'move' }
-  | { type: 'newLine'; id: string; variantId: string }
-  | { type: 'newInstruction' | 'storedEntry'; id: string };
+const sheetTargetSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['picker', 'move']) }),
+  z.object({ type: z.literal('newLine'), id: z.string(), variantId: z.string() }),
+  z.object({ type: z.enum(['newInstruction', 'storedEntry']), id: z.string() }),
+]);
+
+type SheetTarget = z.infer<typeof sheetTargetSchema>;
 
 interface EntryEditorProps {
   value: Schedule;
@@ -29,27 +34,31 @@ interface EntryEditorProps {
   defaultDate: CalendarDate;
   /** Null in a template. */
   visitId: string | null;
+  /** The crop that the doses are for. Empty when it is unknown. */
+  crop: string;
   /** Chips between the heading and the cards. */
   children?: ReactNode;
 }
 
 /** Adds, edits, moves and removes the lines and instructions of a visit or a template. */
 export function EntryEditor(props: EntryEditorProps): ReactElement {
-  const { value: schedule, onChange, timeline, defaultDate, visitId, children } = props;
+  const { value: schedule, onChange, timeline, defaultDate, visitId, crop, children } = props;
   const { lines, instructions } = schedule;
   const { t } = useTranslation();
   const createId = createEntryIdSource(schedule);
   const showToast = useToast();
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const { target, openSheet, closeSheet } = useSheetState(sheetTargetSchema);
   const [lastAddition, setLastAddition] = useState({ defaultDate, date: defaultDate });
   const newEntryDate = lastAddition.defaultDate === defaultDate ? lastAddition.date : defaultDate;
   const isEmpty = lines.length + instructions.length === 0;
 
-  const openEntry = useCallback((id: string) => setSheet({ type: 'storedEntry', id }), []);
-  const closeSheet = (): void => setSheet(null);
+  const openEntry = useCallback(
+    (id: string) => openSheet({ type: 'storedEntry', id }),
+    [openSheet],
+  );
 
-  function openWithinLimit(entryCount: number, nextSheet: OpenSheet): void {
-    if (entryCount < MAX_LINE_COUNT) setSheet(nextSheet);
+  function openWithinLimit(entryCount: number, nextTarget: SheetTarget): void {
+    if (entryCount < MAX_LINE_COUNT) openSheet(nextTarget);
     else showToast(t('schedules.limit', { max: MAX_LINE_COUNT }), 'danger');
   }
 
@@ -79,6 +88,7 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
           defaultValues={getStoredLineValues(line, lines, timeline)}
           lines={lines}
           visitId={visitId}
+          crop={crop}
           onSave={(input) => applyChange(saveLine(schedule, input))}
         />
       );
@@ -94,17 +104,17 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
     );
   }
 
-  function renderSheet(openSheet: OpenSheet): ReactElement | null {
-    switch (openSheet.type) {
+  function renderSheet(sheet: SheetTarget): ReactElement | null {
+    switch (sheet.type) {
       case 'picker':
         return (
           <VariantPickerSheet
-            onSelect={(variantId) => setSheet({ type: 'newLine', id: createId(), variantId })}
+            onSelect={(variantId) => openSheet({ type: 'newLine', id: createId(), variantId })}
             onClose={closeSheet}
           />
         );
       case 'newLine': {
-        const { id, variantId } = openSheet;
+        const { id, variantId } = sheet;
         return (
           <LineSheet
             key={id}
@@ -115,6 +125,7 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
             lines={lines}
             timeline={timeline}
             visitId={visitId}
+            crop={crop}
             onSave={(input) => applyAddition(saveLine(schedule, input), input.scheduledDate)}
             onClose={closeSheet}
           />
@@ -123,15 +134,15 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
       case 'newInstruction':
         return (
           <InstructionSheet
-            key={openSheet.id}
-            instruction={{ id: openSheet.id, scheduledDate: newEntryDate, text: '' }}
+            key={sheet.id}
+            instruction={{ id: sheet.id, scheduledDate: newEntryDate, text: '' }}
             timeline={timeline}
             onSave={(input) => applyAddition(saveInstruction(schedule, input), input.scheduledDate)}
             onClose={closeSheet}
           />
         );
       case 'storedEntry':
-        return renderStoredEntrySheet(openSheet.id);
+        return renderStoredEntrySheet(sheet.id);
       case 'move':
         return (
           <MoveSheet
@@ -173,11 +184,11 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
           <Chip
             icon="calendar-arrow-right"
             label={t('schedules.move.title')}
-            onPress={() => setSheet({ type: 'move' })}
+            onPress={() => openSheet({ type: 'move' })}
           />
         )}
       </View>
-      {sheet && renderSheet(sheet)}
+      {target && renderSheet(target)}
     </View>
   );
 }

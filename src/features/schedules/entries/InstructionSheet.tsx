@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -8,6 +6,7 @@ import { TextField } from '@/components';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/limits';
 import type { Instruction } from '@/domain/records';
 import { createRequiredTextSchema } from '@/forms/fields';
+import { useSheetForm } from '@/forms/formSheets';
 
 import { createDaySchema, formatDayInput, type Timeline } from '../timeline';
 import { DayField } from './DayField';
@@ -32,8 +31,8 @@ export function InstructionSheet({
   onClose,
 }: InstructionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ text: textSchema, day: createDaySchema(timeline) })),
+  const { control, formState, handleSubmit } = useSheetForm({
+    schema: z.object({ text: textSchema, day: createDaySchema(timeline) }),
     defaultValues: {
       text: instruction.text,
       day: formatDayInput(timeline, instruction.scheduledDate),

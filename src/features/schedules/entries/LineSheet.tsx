@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, SelectBox, Text, TextField } from '@/components';
@@ -8,6 +7,7 @@ import { isVariantAvailable } from '@/domain/catalog';
 import { checkPreHarvestInterval } from '@/domain/preHarvest';
 import type { PrescriptionLine } from '@/domain/records';
 import { joinParts } from '@/domain/text';
+import { useSheetForm } from '@/forms/formSheets';
 import { useFormat } from '@/hooks/useFormat';
 
 import { createDaySchema, type Timeline } from '../timeline';
@@ -17,7 +17,7 @@ import { DayField } from './DayField';
 import { DosageFields } from './DosageFields';
 import { DoseOffer } from './DoseOffer';
 import { EntrySheet } from './EntrySheet';
-import { createLineSchema, type LineForm, type LineValues } from './lineSchema';
+import { createLineSchema, type LineValues } from './lineSchema';
 import { MixField } from './MixField';
 import { listJoinableTanks, type LineInput } from './scheduleEdits';
 import { VariantPickerSheet } from './VariantPickerSheet';
@@ -29,6 +29,7 @@ interface LineSheetProps {
   lines: PrescriptionLine[];
   timeline: Timeline;
   visitId: string | null;
+  crop: string;
   onSave: (line: LineInput) => void;
   /** Absent for a new line. */
   onRemove?: () => void;
@@ -36,13 +37,13 @@ interface LineSheetProps {
 }
 
 export function LineSheet(props: LineSheetProps): ReactElement {
-  const { defaultValues, lines, timeline, visitId, onSave, onRemove, onClose } = props;
+  const { defaultValues, lines, timeline, visitId, crop, onSave, onRemove, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { formatDay, formatNameAndPack, formatPreHarvestCheck } = useScheduleText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const schema = createLineSchema(timeline);
-  const form: LineForm = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useSheetForm({ schema, defaultValues });
   const { control } = form;
   const values = { ...defaultValues, ...useWatch({ control }) };
   const { id, variantId, method } = values;
@@ -60,7 +61,6 @@ export function LineSheet(props: LineSheetProps): ReactElement {
   const preHarvestBanner = check && (
     <Banner tone={PRE_HARVEST_TONES[check.status]} message={formatPreHarvestCheck(check)} />
   );
-  const crop = timeline.kind === 'dates' ? timeline.cycle?.crop : undefined;
   const isNewVariant = !onRemove || variantId !== defaultValues.variantId;
 
   function changeVariant(nextVariantId: string): void {

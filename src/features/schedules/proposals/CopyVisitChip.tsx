@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, EmptyState, PickerSheet } from '@/components';
+import { isOtherCrop } from '@/domain/crops';
 import { proposeCopiedSchedule } from '@/domain/scheduleShifts';
-import { isSameCrop } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
 import { FarmerPickerSheet } from '@/features/farmers/FarmerPickerSheet';
 import { useFormat } from '@/hooks/useFormat';
@@ -78,12 +78,11 @@ export function CopyVisitChip({ visit }: { visit: EditedVisit }): ReactElement |
   if (!defaults) return null;
 
   const { lastSchedule } = defaults;
-  const crop = visit.cycle?.crop || defaults.farmerCrop;
+  const { crop } = visit;
   const closeSheet = (): void => setStep(null);
   const chooseFarmer = (): void => setStep({ type: 'farmer' });
 
   function renderPreview(source: PastSchedule): ReactElement {
-    const isOtherCrop = crop !== '' && source.crop !== '' && !isSameCrop(crop, source.crop);
     return (
       <ProposalSheet
         visit={visit}
@@ -92,7 +91,9 @@ export function CopyVisitChip({ visit }: { visit: EditedVisit }): ReactElement |
         variantIds={source.lines.map((line) => line.variantId)}
         createProposal={(context) => proposeCopiedSchedule(source, source.visitDate, context)}
         mismatches={
-          isOtherCrop ? [t('schedules.proposal.otherCrop', { sourceCrop: source.crop, crop })] : []
+          isOtherCrop(source.crop, crop)
+            ? [t('schedules.proposal.otherCrop', { sourceCrop: source.crop, crop })]
+            : []
         }
         emptyMessage={t('schedules.copy.emptyMessage')}
         onClose={closeSheet}

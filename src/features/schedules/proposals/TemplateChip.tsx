@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Chip, EmptyState, PickerSheet, type Action } from '@/components';
+import { isOtherCrop } from '@/domain/crops';
 import { addDays } from '@/domain/dates';
 import { proposeTemplateSchedule } from '@/domain/scheduleShifts';
-import { getDayNumber, isSameCrop } from '@/domain/seasons';
+import { getDayNumber } from '@/domain/seasons';
 import { joinParts } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/store/useLocalQuery';
@@ -21,19 +22,19 @@ const DEFAULT_SPAN_DAY_COUNT = 15;
 const MAX_SPAN_DAY_COUNT = 365;
 
 interface TemplatePickerProps {
-  cycle: ScheduleCycle;
+  crop: string;
   onSelect: (template: TemplateRow) => void;
   onClose: () => void;
 }
 
-function TemplatePicker({ cycle, onSelect, onClose }: TemplatePickerProps): ReactElement {
+function TemplatePicker({ crop, onSelect, onClose }: TemplatePickerProps): ReactElement {
   const { t } = useTranslation();
   const formatEntryCounts = useEntryCountText();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(searchTemplates, {
     searchText,
     filter: 'all',
-    preferredCrop: cycle.crop,
+    preferredCrop: crop,
   });
   const options = query.data?.map((template) => ({
     template,
@@ -87,9 +88,9 @@ function TemplatePreview({ visit, cycle, template, onClose }: TemplatePreviewPro
   const dayNumbers = [...template.lines, ...template.instructions].map((entry) => entry.dayNumber);
 
   const mismatches: string[] = [];
-  if (!isSameCrop(template.crop, cycle.crop)) {
+  if (isOtherCrop(template.crop, visit.crop)) {
     mismatches.push(
-      t('schedules.proposal.otherCrop', { sourceCrop: template.crop, crop: cycle.crop }),
+      t('schedules.proposal.otherCrop', { sourceCrop: template.crop, crop: visit.crop }),
     );
   }
   if (template.anchorType !== cycle.anchorType) {
@@ -164,7 +165,7 @@ export function TemplateChip({ visit }: { visit: EditedVisit }): ReactElement {
         />
       </BottomSheet>
       {isOpen && cycle && (
-        <TemplatePicker cycle={cycle} onSelect={setTemplate} onClose={closeSheet} />
+        <TemplatePicker crop={visit.crop} onSelect={setTemplate} onClose={closeSheet} />
       )}
       {template && cycle && (
         <TemplatePreview

@@ -1,4 +1,4 @@
-import type { ScheduleTemplate } from '@/domain/records';
+import type { ScheduleTemplate, SeasonCycle } from '@/domain/records';
 
 import {
   buildFarmer,
@@ -106,10 +106,13 @@ describe('copying a visit', () => {
 
 describe('using a template', () => {
   /** Today is day 30 of the farmer's cycle. */
-  async function openTemplatePreview(fields: Partial<ScheduleTemplate>) {
+  async function openTemplatePreview(
+    fields: Partial<ScheduleTemplate>,
+    cycleFields: Partial<SeasonCycle> = {},
+  ) {
     await seedRecords(clinic.admin, { scheduleTemplate: [buildScheduleTemplate(fields)] });
     await seedRecords(clinic.consultant, {
-      seasonCycle: [buildSeasonCycle({ farmerId: clinic.farmer.id })],
+      seasonCycle: [buildSeasonCycle({ farmerId: clinic.farmer.id, ...cycleFields })],
     });
     const app = await openVisitForm(clinic);
     await app.press('Use template');
@@ -143,6 +146,11 @@ describe('using a template', () => {
     const app = await openTemplatePreview({ crop: 'Grape', anchorType: 'pruning' });
     expect(await app.findByText(/counts days from pruning, but the season/)).toBeOnTheScreen();
     expect(app.getByText(/These doses are for Grape/)).toBeOnTheScreen();
+  });
+
+  test('compares with the farmer’s crop when the season names none', async () => {
+    const app = await openTemplatePreview({ crop: 'Grape' }, { crop: '' });
+    expect(await app.findByText(/but this farmer’s crop is Pomegranate/)).toBeOnTheScreen();
   });
 
   test('explains that it needs a season', async () => {

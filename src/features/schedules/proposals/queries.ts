@@ -1,4 +1,3 @@
-import { findRecord } from '@/database/rows';
 import type { MemberContext } from '@/database/types';
 import { isVariantAvailable } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/records';
@@ -33,16 +32,12 @@ export async function getProposalSource(
 
 export interface CopyDefaults {
   lastSchedule: PastSchedule | null;
-  /** Empty when it is unknown. */
-  farmerCrop: string;
 }
 
 export async function getCopyDefaults(
   context: MemberContext,
   scope: FarmerScope & { endDate: CalendarDate },
 ): Promise<CopyDefaults> {
-  const { farmerId } = scope;
-  const farmer = farmerId === null ? null : await findRecord(context.database, 'farmer', farmerId);
   const [lastSchedule = null] = await listPastSchedules(context, { ...scope, limit: 1 });
-  return { lastSchedule, farmerCrop: farmer?.crop ?? '' };
+  return { lastSchedule };
 }

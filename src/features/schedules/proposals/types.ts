@@ -11,4 +11,6 @@ export interface EditedVisit {
   visitId: string;
   visitDate: CalendarDate;
   cycle: ScheduleCycle | null;
+  /** The cycle's crop, or else the farmer's. Empty when it is unknown. */
+  crop: string;
 }

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, Card, TextField } from '@/components';
 import type { PurchaseInputs } from '@/domain/purchases';
 import type { PrescriptionLine } from '@/domain/records';
+import { useSheetForm } from '@/forms/formSheets';
 import { useFormat } from '@/hooks/useFormat';
 
 import { purchaseSchema, type PurchaseField, type PurchaseValues } from './purchaseFields';
@@ -25,9 +25,9 @@ export function PurchaseSheet(props: PurchaseSheetProps): ReactElement {
   const { fields, defaultValues, suggestions, lines, onSave, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useSheetForm({
     mode: 'onTouched',
-    resolver: zodResolver(purchaseSchema),
+    schema: purchaseSchema,
     defaultValues,
   });
   const values = useWatch({ control });

@@ -15,6 +15,7 @@ import {
 import type { MemberContext } from '@/database/types';
 import { ANCHOR_TYPES } from '@/domain/records';
 import { RemovedRecordBanner } from '@/forms/FormLoader';
+import { SheetHostContext } from '@/forms/formSheets';
 import { useDraftForm } from '@/forms/useDraftForm';
 import { useCurrentMember, useMemberContext } from '@/session/hooks';
 
@@ -40,7 +41,7 @@ function ScheduleField({
   control: Control<TemplateValues, unknown, TemplateInput>;
 }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'schedule' });
-  const anchorType = useWatch({ control, name: 'anchorType' });
+  const [anchorType, crop] = useWatch({ control, name: ['anchorType', 'crop'] });
   return (
     <FieldFrame errorMessage={fieldState.error?.message}>
       <EntryEditor
@@ -49,6 +50,7 @@ function ScheduleField({
         timeline={{ kind: 'dayNumbers', anchorType }}
         defaultDate={REFERENCE_CYCLE.defoliationDate}
         visitId={null}
+        crop={crop}
       />
     </FieldFrame>
   );
@@ -71,7 +73,7 @@ export function TemplateForm({ title, source, isRemoved }: TemplateFormProps): R
       ? getStoredTemplateValues(source.template)
       : getNewTemplateValues(context.services.createId(), member, source.content),
   );
-  const { form, handleSave } = useDraftForm({ schema: templateSchema, defaultValues });
+  const { form, handleSave, sheetHost } = useDraftForm({ schema: templateSchema, defaultValues });
   const { control } = form;
   const { isNew, ownerId } = defaultValues;
 
@@ -125,7 +127,9 @@ export function TemplateForm({ title, source, isRemoved }: TemplateFormProps): R
           message={t(`schedules.templates.form.ownerNotice.${ownerId === null ? 'clinic' : 'own'}`)}
         />
       )}
-      <ScheduleField control={control} />
+      <SheetHostContext value={sheetHost}>
+        <ScheduleField control={control} />
+      </SheetHostContext>
     </FormScreen>
   );
 }

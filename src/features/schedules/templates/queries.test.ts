@@ -21,6 +21,7 @@ test.each([
   [{ filter: 'own' }, ['Monsoon']],
   [{ searchText: 'grape' }, ['Monsoon']],
   [{ preferredCrop: 'grape' }, ['Monsoon', 'Bahar']],
+  [{ preferredCrop: 'द्राक्ष' }, ['Monsoon', 'Bahar']],
 ] as const)('searchTemplates with %j gives %j', async (search, expected) => {
   await storeRecords(context, {
     scheduleTemplate: [

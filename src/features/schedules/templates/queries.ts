@@ -1,10 +1,11 @@
 import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
 
-import { matchesSearch } from '@/database/conditions';
+import { isAnyOf, matchesSearch } from '@/database/conditions';
 import type { RecordRow } from '@/database/entities';
 import { findRecord } from '@/database/rows';
 import { scheduleTemplates } from '@/database/tables/scheduleTemplates';
 import type { MemberContext } from '@/database/types';
+import { isSameCrop } from '@/domain/crops';
 import type { ScheduleTemplate } from '@/domain/records';
 import { convertToTemplateSchedule } from '@/domain/scheduleShifts';
 
@@ -23,19 +24,25 @@ export interface TemplateSearch {
   limit: number;
 }
 
-export function searchTemplates(
+export async function searchTemplates(
   context: MemberContext,
   { searchText, filter, preferredCrop = '', limit }: TemplateSearch,
 ): Promise<TemplateRow[]> {
   const clinic = isNull(scheduleTemplates.ownerId);
   const own = eq(scheduleTemplates.ownerId, context.memberId);
   const ownerConditions = { all: or(clinic, own), clinic, own };
+  const cropRows = await context.database
+    .selectDistinct({ crop: scheduleTemplates.crop })
+    .from(scheduleTemplates);
+  const preferredNames = cropRows
+    .map(({ crop }) => crop)
+    .filter((crop) => isSameCrop(crop, preferredCrop));
   return context.database
     .select()
     .from(scheduleTemplates)
     .where(and(ownerConditions[filter], matchesSearch(searchText, scheduleTemplates.searchText)))
     .orderBy(
-      desc(sql`${scheduleTemplates.crop} = ${preferredCrop} collate nocase`),
+      desc(isAnyOf(scheduleTemplates.crop, preferredNames)),
       sql`${scheduleTemplates.name} collate nocase`,
       scheduleTemplates.id,
     )
