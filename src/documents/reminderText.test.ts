@@ -45,6 +45,23 @@ test('one message covers several bills', () => {
   );
 });
 
+test('the bills of several plots are listed under each plot’s name', () => {
+  const farmer = buildFarmer({ id: 'a', plotName: 'East plot' });
+  const otherPlot = buildFarmer({ id: 'b', plotName: 'West plot' });
+  const text = createReminderText({
+    clinic: buildClinic({ reminderTemplate: '{farmer} {balance}' }),
+    farmer,
+    plots: [farmer, otherPlot],
+    bills: [BILL, buildBill({ farmerId: 'b', number: 'GV-3', dueDate: '2027-01-05' })],
+    appLanguage: 'en',
+  });
+  expect(text.split('\n\n')).toEqual([
+    'Ramesh Patil ₹1,670.00',
+    'East plot\nGV-7: ₹670.00, due 10 Mar 2027',
+    'West plot\nGV-3: ₹1,000.00, due 5 Jan 2027',
+  ]);
+});
+
 test('a draft number is called provisional', () => {
   const draft = { ...BILL, number: 'DRAFT-7F3A', draftNumber: 'DRAFT-7F3A' };
   expect(createText([draft])).toContain('The bill number DRAFT-7F3A is provisional.');

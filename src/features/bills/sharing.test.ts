@@ -1,4 +1,5 @@
 import { findRecord } from '@/database/rows';
+import type { Farmer } from '@/domain/records';
 
 import { buildBillOfTotal } from '../../../tests/support/billing';
 import { buildFarmer, buildPayment } from '../../../tests/support/builders';
@@ -50,4 +51,54 @@ test('a paid bill gets no reminder', async () => {
   const context = await openContext();
   expect(await sendReminder(context, { farmerId, billId: paidBill.id })).toBe('nothing_due');
   expect(context.device.sharing.events).toEqual([]);
+});
+
+describe('a farmer with a linked plot', () => {
+  async function openContextWithPlot(fields: Partial<Farmer> = {}) {
+    const context = await openContext();
+    const plot = buildFarmer({
+      phone: '',
+      plotName: 'East plot',
+      plotGroupId: farmerId,
+      ...fields,
+    });
+    const plotBill = buildBillOfTotal(400_00, { farmerId: plot.id, number: 'B-4' });
+    await storeRecords(context, { farmer: [plot], bill: [plotBill] });
+    return { context, plot };
+  }
+
+  test('one message covers the bills of both plots', async () => {
+    const { context, plot } = await openContextWithPlot();
+    await sendReminder(context, { farmerId: plot.id });
+    expect(context.device.sharing.events).toEqual([
+      { type: 'text', text: expect.stringContaining('₹1,650.50 is pending') },
+    ]);
+  });
+
+  test('the other plot counts as reminded too', async () => {
+    const { context, plot } = await openContextWithPlot();
+    await sendReminder(context, { farmerId });
+    expect(await findRecord(context.database, 'farmer', plot.id)).toMatchObject({
+      lastRemindedAt: expect.any(String),
+    });
+  });
+
+  test.each([{ phone: '9000000001' }, { name: 'Suresh Patil' }])(
+    'a plot with %j stays out of the message',
+    async (fields) => {
+      const { context } = await openContextWithPlot(fields);
+      await sendReminder(context, { farmerId });
+      expect(context.device.sharing.events).toEqual([
+        { type: 'text', text: expect.stringContaining('₹1,250.50 is pending on bill B-1, B-2 ') },
+      ]);
+    },
+  );
+
+  test('the reminder for one bill leaves the other plot unreminded', async () => {
+    const { context, plot } = await openContextWithPlot();
+    await sendReminder(context, { farmerId, billId: firstBill.id });
+    expect(await findRecord(context.database, 'farmer', plot.id)).toMatchObject({
+      lastRemindedAt: null,
+    });
+  });
 });

@@ -9,7 +9,10 @@ import type { PdfDocument } from '@/documents/context';
 import { loadDocumentBase } from '@/documents/loadDocumentBase';
 import { createReminderText } from '@/documents/reminderText';
 import { sendWhatsAppText } from '@/documents/sharing';
+import { isSameRecipient } from '@/domain/farmers';
+import type { Bill } from '@/domain/records';
 import { getConsultancySummary } from '@/features/consultancies/queries';
+import { listLinkedPlots } from '@/features/farmers/detailQueries';
 import { getLanguage } from '@/i18n/language';
 import { runWrite } from '@/sync/writer';
 
@@ -47,28 +50,37 @@ async function hasRejectedPayment(reader: DatabaseReader, billIds: string[]): Pr
 
 export interface ReminderArgs {
   farmerId: string;
-  /** Without it, one message covers all the farmer's open bills. */
+  /** Without it, one message covers all the open bills of the farmer and their linked plots. */
   billId?: string;
 }
 
-/** Opens the message in WhatsApp or the share sheet, and stores when the farmer was reminded. */
+/** Opens the message in WhatsApp or the share sheet, and marks each plot in it as reminded. */
 export async function sendReminder(
   context: MemberContext,
   { farmerId, billId }: ReminderArgs,
 ): Promise<'opened' | 'nothing_due' | 'payment_rejected' | SharingError> {
-  const clinic = await findRecord(context.database, 'clinic', context.clinicId);
-  const farmer = await findRecord(context.database, 'farmer', farmerId);
+  const { database } = context;
+  const clinic = await findRecord(database, 'clinic', context.clinicId);
+  const farmer = await findRecord(database, 'farmer', farmerId);
   if (clinic === null || farmer === null) return 'removed';
-  if (await hasRejectedBill(context.database, farmerId)) return 'bill_rejected';
 
-  const openBills = await listOpenBills(context.database, farmerId);
+  const linkedPlots = billId === undefined ? await listLinkedPlots(database, farmer) : [];
+  const recipientPlots = [farmer, ...linkedPlots.filter((plot) => isSameRecipient(plot, farmer))];
+  const openBills: Bill[] = [];
+  for (const plot of recipientPlots) {
+    if (await hasRejectedBill(database, plot.id)) return 'bill_rejected';
+    openBills.push(...(await listOpenBills(database, plot.id)));
+  }
   const bills = openBills.filter((bill) => billId === undefined || bill.id === billId);
   if (bills.length === 0) return 'nothing_due';
   const billIds = bills.map((bill) => bill.id);
-  if (await hasRejectedPayment(context.database, billIds)) return 'payment_rejected';
+  if (await hasRejectedPayment(database, billIds)) return 'payment_rejected';
 
-  const text = createReminderText({ clinic, farmer, bills, appLanguage: getLanguage() });
+  const plots = recipientPlots.filter((plot) => bills.some((bill) => bill.farmerId === plot.id));
+  const text = createReminderText({ clinic, farmer, plots, bills, appLanguage: getLanguage() });
   await sendWhatsAppText(context.services, farmer.phone, text);
-  await runWrite(context, (writer) => writer.markReminded(farmerId));
+  await runWrite(context, async (writer) => {
+    for (const plot of plots) await writer.markReminded(plot.id);
+  });
   return 'opened';
 }

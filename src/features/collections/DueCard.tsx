@@ -66,6 +66,13 @@ export function DueCard({ due, canRemind }: DueCardProps): ReactElement {
             {t('collections.dues.withLaterBills', { amount: format.formatMoney(due.balance) })}
           </Text>
         )}
+        {due.otherPlotsBalance > 0 && (
+          <Text variant="secondary">
+            {t('collections.dues.withOtherPlots', {
+              amount: format.formatMoney(due.otherPlotsBalance),
+            })}
+          </Text>
+        )}
       </Touchable>
       {/* The key gives a recycled row its own buttons, which hold the state of a press. */}
       <View key={farmerId} className="flex-row gap-2.5">

@@ -39,3 +39,26 @@ test('a farmer’s overdue figures leave out the bills that are not due yet', as
     earliestDueDate: '2027-03-01',
   });
 });
+
+test('each plot reports the balance of the linked plots that share its reminder', async () => {
+  const context = await openLocalContext();
+  const first = buildFarmer({ plotName: 'East' });
+  const second = buildFarmer({ plotName: 'West', plotGroupId: first.id });
+  const leased = buildFarmer({ plotName: 'Leased', plotGroupId: first.id, phone: '9000000001' });
+  const namesake = buildFarmer();
+  const dueDate = '2027-03-01';
+  await storeRecords(context, {
+    farmer: [first, second, leased, namesake],
+    bill: [
+      buildBillOfTotal(4000_00, { farmerId: first.id, dueDate }),
+      buildBillOfTotal(3000_00, { farmerId: second.id, dueDate }),
+      buildBillOfTotal(500_00, { farmerId: second.id, dueDate: '2027-04-01' }),
+      buildBillOfTotal(2000_00, { farmerId: leased.id, dueDate }),
+      buildBillOfTotal(1000_00, { farmerId: namesake.id, dueDate }),
+    ],
+  });
+
+  const dues = await listFarmerDues(context, { today: '2027-03-10', order: 'amount', limit: 50 });
+
+  expect(dues.map((due) => due.otherPlotsBalance)).toEqual([3500_00, 4000_00, 0, 0]);
+});

@@ -3,7 +3,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { openSignedInApp, type TestApp } from '../../../tests/support/app';
 import { buildBillOfTotal } from '../../../tests/support/billing';
 import { findHeadline, getWhatsAppMessages, seedBill } from '../../../tests/support/billScreens';
-import { buildPayment, getDateFromToday } from '../../../tests/support/builders';
+import { buildFarmer, buildPayment, getDateFromToday } from '../../../tests/support/builders';
 import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
 import { waitUntil } from '../../../tests/support/waitUntil';
 
@@ -121,6 +121,17 @@ describe('Collect dues', () => {
         { text: expect.stringContaining('₹1,970.00 is pending on bill B-1, B-2') },
       ]),
     );
+  });
+
+  test('says how much of another plot the reminder includes', async () => {
+    const dueDate = getDateFromToday(-3);
+    const { clinic, farmer } = await seedBill({ issueDate: dueDate, dueDate });
+    const plot = buildFarmer({ plotName: 'East plot', plotGroupId: farmer.id });
+    const plotBill = buildBillOfTotal(400_00, { farmerId: plot.id });
+    await seedRecords(clinic.consultant, { farmer: [plot], bill: [plotBill] });
+    const app = await openSignedInApp(clinic.consultant);
+    await app.press(/overdue bill/);
+    expect(await app.findByText(/^The reminder also covers ₹400.00/)).toBeOnTheScreen();
   });
 
   test('shows when a farmer was last reminded', async () => {
