@@ -39,6 +39,7 @@ export { BottomSheet } from './overlays/BottomSheet';
 export { useConfirm } from './overlays/confirmContext';
 export { MenuButton } from './overlays/MenuButton';
 export { PickerSheet, type PickerOption } from './overlays/PickerSheet';
+export { useToastClearance } from './overlays/toastClearance';
 export { useToast } from './overlays/toastContext';
 export { UiProvider } from './overlays/UiProvider';
 export { useNotice } from './overlays/useNotice';

@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '@/components';
-import { colors, shadows } from '@/theme/tokens';
+import { Icon, Text, Touchable, useToastClearance, type IconName } from '@/components';
+import { colors, shadows, sizes } from '@/theme/tokens';
 
 const ICON_SIZE = 24;
 
@@ -27,6 +27,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  useToastClearance(sizes.tabBar);
   return (
     <View
       role="tablist"

@@ -48,7 +48,8 @@ export const brandSwatches = {
 
 export const radii = { card: 16, sheet: 24 } as const;
 
-export const sizes = { gutter: 20, touch: 48, field: 50 } as const;
+/** `tabBar` is the bar's height above the safe area, at its largest font scale. */
+export const sizes = { gutter: 20, touch: 48, tabBar: 66, field: 50 } as const;
 
 export const shadows = {
   raised: { boxShadow: '0 4px 12px #1B5E3A40' },

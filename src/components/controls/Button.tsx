@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { colors, shadows } from '@/theme/tokens';
+import { colors, shadows, sizes } from '@/theme/tokens';
 
 import { GradientFill } from '../display/GradientFill';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
-import { useToastClearance } from '../overlays/floatingButtonContext';
+import { useToastClearance } from '../overlays/toastClearance';
 import { Touchable, type PressHandler } from './Touchable';
 
 const VARIANTS = {
@@ -17,6 +18,9 @@ const VARIANTS = {
   'danger-tint': { className: 'bg-danger-tint px-3', color: 'danger' },
   link: { className: 'min-w-touch', color: 'primary' },
 } as const;
+
+const FLOATING_BUTTON_MARGIN = 22;
+const LARGE_HEIGHT = 52;
 
 export interface Action {
   label: string;
@@ -65,8 +69,11 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={handlePress}
-      className={`justify-center rounded-full py-1.5 ${isLarge ? 'min-h-[52px]' : 'min-h-touch'} ${variantClassName} ${className}`}
-      style={variant === 'gradient' ? shadows.raised : undefined}
+      className={`justify-center rounded-full py-1.5 ${variantClassName} ${className}`}
+      style={{
+        minHeight: isLarge ? LARGE_HEIGHT : sizes.touch,
+        ...(variant === 'gradient' && shadows.raised),
+      }}
     >
       {variant === 'gradient' && <GradientFill />}
       <View
@@ -88,9 +95,10 @@ export function Button({
 
 /** Place it last in a screen, and give the screen's list `hasFloatingButton`. */
 export function FloatingButton({ icon = 'plus', ...action }: Action): ReactElement {
-  useToastClearance();
+  const tabBarHeight = use(BottomTabBarHeightContext) === undefined ? 0 : sizes.tabBar;
+  useToastClearance(tabBarHeight + FLOATING_BUTTON_MARGIN + LARGE_HEIGHT);
   return (
-    <View className="absolute bottom-[22px] right-gutter">
+    <View className="absolute right-gutter" style={{ bottom: FLOATING_BUTTON_MARGIN }}>
       <Button icon={icon} className="pr-5" {...action} />
     </View>
   );

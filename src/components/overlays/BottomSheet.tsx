@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -35,6 +35,8 @@ export function BottomSheet({
   const confirm = useConfirm();
   const scrollRef = useRef<ScrollView>(null);
   const fieldGroupRef = useRef<FieldGroupHandle>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   if (!isOpen) return null;
 
   async function closeAfterConfirmation(): Promise<void> {
@@ -48,6 +50,7 @@ export function BottomSheet({
     if (isConfirmed) onClose();
   }
   const handleDismiss = isDirty ? () => void closeAfterConfirmation() : onClose;
+  const isScrollable = Math.round(contentHeight) > Math.ceil(viewportHeight);
 
   return (
     <Overlay onDismiss={handleDismiss}>
@@ -56,14 +59,24 @@ export function BottomSheet({
           ref={scrollRef}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          // The keyboard shrinks this view, which can hide the focused input.
-          onLayout={() => fieldGroupRef.current?.revealFocusedInput()}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onLayout={(event) => {
+            setViewportHeight(event.nativeEvent.layout.height);
+            // The keyboard shrinks this view, which can hide the focused input.
+            fieldGroupRef.current?.revealFocusedInput();
+          }}
         >
           <FieldGroup ref={fieldGroupRef} scrollRef={scrollRef} className="gap-3 px-gutter pb-3">
             {children}
           </FieldGroup>
         </ScrollView>
-        {footer ? <View className="flex-row gap-2.5 px-gutter pb-3 pt-2">{footer}</View> : null}
+        {footer ? (
+          <View
+            className={`flex-row gap-2.5 border-t px-gutter pb-3 pt-2 ${isScrollable ? 'border-outline' : 'border-transparent'}`}
+          >
+            {footer}
+          </View>
+        ) : null}
       </SheetPanel>
     </Overlay>
   );

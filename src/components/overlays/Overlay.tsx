@@ -21,6 +21,8 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useIsScreenFocused } from '@/store/useIsScreenFocused';
 
+import { FULL_CLEARANCE, useToastClearance } from './toastClearance';
+
 type Layers = ReadonlyMap<string, ReactNode>;
 
 const LayersContext = createContext<Dispatch<SetStateAction<Layers>> | null>(null);
@@ -74,6 +76,7 @@ function Layer({ onDismiss, children }: OverlayProps): null {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   if (!setLayers) throw new Error('Overlay must be rendered inside UiProvider');
+  useToastClearance(FULL_CLEARANCE);
 
   useLayoutEffect(() => {
     const content = (

@@ -120,7 +120,7 @@ function PagedOptions<Option extends PickerOption>(props: PickerSheetProps<Optio
         />
       </View>
       {action && (
-        <View className="flex-row px-gutter py-3">
+        <View className="flex-row border-t border-outline px-gutter py-3">
           <ActionButton action={action} onClose={props.onClose} />
         </View>
       )}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { FloatingButtonCountContext } from './floatingButtonContext';
+import { ClearancesContext, FULL_CLEARANCE, type Clearances } from './toastClearance';
 import { ToastContext, type ShowToast, type ToastTone } from './toastContext';
 
 const TONES = {
@@ -15,21 +15,21 @@ const TONES = {
   danger: { icon: 'alert-circle', className: 'bg-danger', durationMs: 6000 },
 } as const;
 
-/** Clears a footer, the tab bar, or a floating button on a screen with neither. */
-const BOTTOM_OFFSET = 86;
-/** Clears the tab bar and a floating button above it. */
-const RAISED_BOTTOM_OFFSET = 152;
+const GAP = 12;
 
 interface Toast {
   message: string;
   tone: ToastTone;
 }
 
-function ToastView({ message, tone, isRaised }: Toast & { isRaised: boolean }): ReactElement {
+function ToastView({ message, tone, clearance }: Toast & { clearance: number }): ReactElement {
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + (isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET);
+  const isAtTop = clearance === FULL_CLEARANCE;
+  const position = isAtTop
+    ? { top: insets.top + GAP }
+    : { bottom: insets.bottom + clearance + GAP };
   return (
-    <KeyboardStickyView testID="toast" style={[styles.container, { bottom }]}>
+    <KeyboardStickyView testID="toast" enabled={!isAtTop} style={[styles.container, position]}>
       <Animated.View entering={FadeInDown.duration(180)}>
         <View
           className={`mx-gutter min-h-14 flex-row items-center gap-2.5 rounded-card px-4 py-3 ${TONES[tone].className}`}
@@ -46,7 +46,7 @@ function ToastView({ message, tone, isRaised }: Toast & { isRaised: boolean }): 
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const [floatingButtonCount, setFloatingButtonCount] = useState(0);
+  const [clearances, setClearances] = useState<Clearances>(new Map());
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
     setToast({ message, tone });
     AccessibilityInfo.announceForAccessibility(message);
@@ -61,10 +61,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={showToast}>
       <View className="flex-1">
-        <FloatingButtonCountContext value={setFloatingButtonCount}>
-          {children}
-        </FloatingButtonCountContext>
-        {toast && <ToastView {...toast} isRaised={floatingButtonCount > 0} />}
+        <ClearancesContext value={setClearances}>{children}</ClearancesContext>
+        {toast && <ToastView {...toast} clearance={Math.max(0, ...clearances.values())} />}
       </View>
     </ToastContext>
   );

@@ -1,9 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 
+import { sizes } from '@/theme/tokens';
+
 import { Button, FloatingButton } from '../controls/Button';
+import { Text } from '../display/Text';
+import { Footer } from '../layout/Footer';
 import { BottomSheet } from './BottomSheet';
 import { useConfirm } from './confirmContext';
 import { PickerSheet } from './PickerSheet';
@@ -161,37 +165,66 @@ describe('PickerSheet', () => {
   });
 });
 
-describe('a toast on a tab', () => {
-  function TabContent({ hasFloatingButton = false }) {
+describe('a toast', () => {
+  function Page({ children }: { children?: ReactNode }) {
     const showToast = useToast();
     return (
-      <BottomTabBarHeightContext value={66}>
+      <>
         <Button label="Save" onPress={() => showToast('Saved')} />
-        {hasFloatingButton && <FloatingButton label="New farmer" onPress={jest.fn()} />}
-      </BottomTabBarHeightContext>
+        {children}
+      </>
     );
   }
 
-  const getToastBottom = (): number =>
-    StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom;
+  const getToastStyle = () => StyleSheet.flatten(screen.getByTestId('toast').props.style);
+  const floatingButtonOnTab = (
+    <BottomTabBarHeightContext value={sizes.tabBar}>
+      <FloatingButton label="New farmer" onPress={jest.fn()} />
+    </BottomTabBarHeightContext>
+  );
+  let initialBottom: number;
 
-  test('rises when a floating button appears', async () => {
-    render(<TabContent />, { wrapper: UiProvider });
+  beforeEach(async () => {
+    render(<Page />, { wrapper: UiProvider });
     await pressButton('Save');
-    const initialBottom = getToastBottom();
-
-    screen.rerender(<TabContent hasFloatingButton />);
-
-    expect(getToastBottom()).toBeGreaterThan(initialBottom);
+    initialBottom = getToastStyle().bottom;
   });
 
-  test('drops when the floating button leaves', async () => {
-    render(<TabContent hasFloatingButton />, { wrapper: UiProvider });
-    await pressButton('Save');
-    const initialBottom = getToastBottom();
+  test('rises above a floating button', () => {
+    screen.rerender(<Page>{floatingButtonOnTab}</Page>);
 
-    screen.rerender(<TabContent />);
+    expect(getToastStyle().bottom).toBeGreaterThan(sizes.tabBar + sizes.touch);
+  });
 
-    expect(getToastBottom()).toBeLessThan(initialBottom);
+  test('returns when the floating button unmounts', () => {
+    screen.rerender(<Page>{floatingButtonOnTab}</Page>);
+
+    screen.rerender(<Page />);
+
+    expect(getToastStyle().bottom).toBe(initialBottom);
+  });
+
+  test('rises above a footer of two rows', () => {
+    screen.rerender(
+      <Page>
+        <Footer>
+          <Text>Share</Text>
+        </Footer>
+      </Page>,
+    );
+
+    fireEvent(screen.getByText('Share'), 'layout', { nativeEvent: { layout: { height: 130 } } });
+
+    expect(getToastStyle().bottom).toBeGreaterThan(130);
+  });
+
+  test('moves to the top while a sheet is open', () => {
+    screen.rerender(
+      <Page>
+        <PaymentSheet />
+      </Page>,
+    );
+
+    expect(getToastStyle()).toHaveProperty('top');
   });
 });
