@@ -1,3 +1,5 @@
+import { insertNoBreakSpaces } from '@/domain/text';
+
 /** Markup that the `html` tag produced, and that it therefore does not escape again. */
 export interface Html {
   readonly markup: string;
@@ -11,7 +13,7 @@ function escapeText(text: string): string {
 
 function renderValue(value: HtmlValue): string {
   if (value === false || value === null || value === undefined) return '';
-  if (typeof value !== 'object') return escapeText(String(value));
+  if (typeof value !== 'object') return escapeText(insertNoBreakSpaces(String(value)));
   return 'markup' in value ? value.markup : value.map(renderValue).join('');
 }
 

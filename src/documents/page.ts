@@ -3,7 +3,7 @@ import { getTextColorOn, isHexColor } from '@/domain/colors';
 import { getFarmerDisplayName } from '@/domain/farmers';
 import { formatPhone } from '@/domain/phones';
 import type { Clinic, Farmer } from '@/domain/records';
-import { attachSeparators, createFileName, joinParts } from '@/domain/text';
+import { createFileName, joinParts } from '@/domain/text';
 import { colors } from '@/theme/tokens';
 
 import type { DocumentInput, Locale, PdfDocument } from './context';
@@ -84,7 +84,7 @@ export function createPdfDocument(input: DocumentInput, locale: Locale, page: Pa
       </body>
     </html>`;
   return {
-    html: attachSeparators(document.markup),
+    html: document.markup,
     fileName: createFileName(page.fileNameParts, 'pdf'),
   };
 }

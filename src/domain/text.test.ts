@@ -1,4 +1,4 @@
-import { createFileName } from './text';
+import { createFileName, insertNoBreakSpaces } from './text';
 
 test.each([
   [['Bill GV/27/1', 'Ramesh Patil'], 'Bill-GV-27-1-Ramesh-Patil.pdf'],
@@ -7,6 +7,15 @@ test.each([
   [['///'], 'file.pdf'],
 ])('%j is named %s', (parts, expected) => {
   expect(createFileName(parts, 'pdf')).toBe(expected);
+});
+
+test.each([
+  ['Sangola · Grape', 'Sangola_· Grape'],
+  ['Urea · 45 kg bag', 'Urea_· 45_kg bag'],
+  ['Day 42 · East plot', 'Day_42_· East plot'],
+  ['Irrigate for 2 hours', 'Irrigate for 2 hours'],
+])('"%s" gets no-break spaces as in "%s"', (text, expected) => {
+  expect(insertNoBreakSpaces(text).replaceAll('\u00A0', '_')).toBe(expected);
 });
 
 test('a file name fits in 255 bytes', () => {

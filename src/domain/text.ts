@@ -1,13 +1,18 @@
 const MAX_FILE_STEM_LENGTH = 60;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Joins the parts that are present: "Sangola · Pomegranate". */
 export function joinParts(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** For display: a no-break space before each "·" keeps a wrapped line from starting with it. */
-export function attachSeparators(text: string): string {
-  return text.replaceAll(' · ', '\u00A0· ');
+/**
+ * Controls where the result of joinParts wraps on a screen or a page. No line starts with "·", and
+ * a number stays with its word, as in "25 kg" and "Day 42". Other text is returned unchanged.
+ */
+export function insertNoBreakSpaces(text: string): string {
+  if (!text.includes(' · ')) return text;
+  return text.replace(/ (?=·|\d+( ·|$))/g, NO_BREAK_SPACE).replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
 }
 
 /**

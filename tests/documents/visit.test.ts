@@ -55,12 +55,12 @@ test("totals never come from the farmer's own area", async () => {
   expect(text).toMatch(/Purchase list Product Pack Spinetoram 11.7 SC 100 ml Neem oil/);
 });
 
-test('a line’s total comes with its inputs although its product has no total', () => {
+test('a line’s total comes with its inputs although its product has no total', async () => {
   const lines = [
     buildLine({ dose: '200', unit: 'ml', doseBasis: 'acre' }),
     buildLine({ dose: '50', unit: 'ppm', doseBasis: null }),
   ];
-  expect(createVisitDocument(buildVisitInput({ lines })).html).toContain('Area: 4.5 acres');
+  expect(await printVisit({ lines })).toContain('Area: 4.5 acres');
 });
 
 test('a revised visit prints the date of its revision', async () => {

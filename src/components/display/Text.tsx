@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { attachSeparators } from '@/domain/text';
+import { insertNoBreakSpaces } from '@/domain/text';
 import { colors, type ColorName } from '@/theme/tokens';
 import { fontFamilies, textVariants, type FontWeight, type TextVariant } from '@/theme/typography';
 
@@ -25,7 +25,7 @@ export function Text({
       style={[{ ...textVariants[variant], fontFamily, color: colors[color] }, style]}
       {...textProps}
     >
-      {typeof children === 'string' ? attachSeparators(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 }
