@@ -7,6 +7,7 @@ import { BottomSheet, Card, SectionHeader, Text, ValueRow } from '@/components';
 import {
   compareFields,
   formatRecordTitle,
+  splitSharedLines,
   type FieldComparison,
   type RecordVersions,
 } from './describeVersions';
@@ -19,12 +20,11 @@ const MAX_INLINE_LENGTH = 40;
 interface VersionValueProps {
   label: string;
   lines: ValueLine[];
-  otherLines: ValueLine[];
+  emptyText: string;
   isKept?: boolean;
 }
 
-function VersionValue({ label, lines, otherLines, isKept }: VersionValueProps): ReactElement {
-  const { t } = useTranslation();
+function VersionValue({ label, lines, emptyText, isKept }: VersionValueProps): ReactElement {
   return (
     <View
       className={`gap-0.5 rounded-xl px-3 py-2 ${isKept ? 'bg-primary-tint' : 'bg-warning-tint'}`}
@@ -32,8 +32,8 @@ function VersionValue({ label, lines, otherLines, isKept }: VersionValueProps): 
       <Text variant="caption" color={isKept ? 'primary' : 'warning'}>
         {label}
       </Text>
-      {lines.length === 0 && <Text color="secondary">{t('sync.values.empty')}</Text>}
-      <LineList lines={lines} otherLines={otherLines} />
+      {lines.length === 0 && <Text color="secondary">{emptyText}</Text>}
+      <LineList isEmphasized lines={lines} />
     </View>
   );
 }
@@ -74,23 +74,25 @@ export function VersionSheet({
   ...sheetProps
 }: VersionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const fields = compareFields(versions, context);
+  const fields = compareFields(versions, context).flatMap(splitSharedLines);
   const sameFields = fields.filter((field) => field.keptLines === null);
   const hasDifferences = sameFields.length < fields.length;
 
   return (
     <BottomSheet isOpen title={formatRecordTitle(versions, context)} {...sheetProps}>
       {banner}
-      {fields.map(
-        ({ name, lines, keptLines }) =>
-          keptLines && (
-            <View key={name} className="gap-1.5">
-              <Text variant="label">{t(`sync.fields.${name}`)}</Text>
-              <VersionValue label={versionLabel} lines={lines} otherLines={keptLines} />
-              <VersionValue isKept label={keptLabel} lines={keptLines} otherLines={lines} />
-            </View>
-          ),
-      )}
+      {fields.map(({ name, lines, keptLines }) => {
+        if (keptLines === null) return null;
+        const hasSharedLines = sameFields.some((field) => field.name === name);
+        const emptyText = t(hasSharedLines ? 'sync.values.absent' : 'sync.values.empty');
+        return (
+          <View key={name} className="gap-1.5">
+            <Text variant="label">{t(`sync.fields.${name}`)}</Text>
+            <VersionValue label={versionLabel} lines={lines} emptyText={emptyText} />
+            <VersionValue isKept label={keptLabel} lines={keptLines} emptyText={emptyText} />
+          </View>
+        );
+      })}
       {sameFields.length > 0 && (
         <View className="gap-1">
           {hasDifferences && <SectionHeader title={t('sync.version.unchanged')} />}

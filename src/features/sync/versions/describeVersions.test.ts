@@ -13,6 +13,7 @@ import { openLocalContext, storeRecords } from '../../../../tests/support/localC
 import {
   compareFields,
   formatRecordTitle,
+  splitSharedLines,
   summarizeLoss,
   type RecordVersions,
 } from './describeVersions';
@@ -101,6 +102,34 @@ test('an emptied field is a difference', () => {
   expect(compareFields(versions, context)).toEqual([
     { name: 'village', lines: [], keptLines: ['Jat'] },
   ]);
+});
+
+describe('splitSharedLines', () => {
+  const neem = { title: 'Neem oil', value: '3 ml per L' };
+  const boron = { title: 'Boron', value: '1 g per L' };
+  const strongerBoron = { ...boron, value: '2 g per L' };
+
+  test('separates a changed item from an unchanged one', () => {
+    expect(
+      splitSharedLines({ name: 'lines', lines: [neem, boron], keptLines: [neem, strongerBoron] }),
+    ).toEqual([
+      { name: 'lines', lines: [boron], keptLines: [strongerBoron] },
+      { name: 'lines', lines: [neem], keptLines: null },
+    ]);
+  });
+
+  test('reports a repeated item that the kept version holds once', () => {
+    expect(splitSharedLines({ name: 'lines', lines: [neem, neem], keptLines: [neem] })).toEqual([
+      { name: 'lines', lines: [neem], keptLines: [] },
+      { name: 'lines', lines: [neem], keptLines: null },
+    ]);
+  });
+
+  test('keeps both lists whole when only their order differs', () => {
+    const field = { name: 'lines' as const, lines: [neem, boron], keptLines: [boron, neem] };
+
+    expect(splitSharedLines(field)).toEqual([field]);
+  });
 });
 
 test.each([

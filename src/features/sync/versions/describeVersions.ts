@@ -50,8 +50,28 @@ export function compareFields(
   });
 }
 
-export function includesLine(lines: ValueLine[], line: ValueLine): boolean {
-  return lines.some((candidate) => JSON.stringify(candidate) === JSON.stringify(line));
+/** Removes one equal line from `lines` for each of `removedLines`. */
+function subtractLines(lines: ValueLine[], removedLines: ValueLine[]): ValueLine[] {
+  const removedKeys = removedLines.map((line) => JSON.stringify(line));
+  return lines.filter((line) => {
+    const index = removedKeys.indexOf(JSON.stringify(line));
+    if (index !== -1) removedKeys.splice(index, 1);
+    return index === -1;
+  });
+}
+
+/** Moves the items that both versions of a list hold into a comparison of their own. */
+export function splitSharedLines(field: FieldComparison): FieldComparison[] {
+  if (field.keptLines === null) return [field];
+  const lines = subtractLines(field.lines, field.keptLines);
+  const keptLines = subtractLines(field.keptLines, field.lines);
+  const sharedLines = subtractLines(field.lines, lines);
+  const isOnlyReordered = lines.length === 0 && keptLines.length === 0;
+  if (isOnlyReordered || sharedLines.length === 0) return [field];
+  return [
+    { name: field.name, lines, keptLines },
+    { name: field.name, lines: sharedLines, keptLines: null },
+  ];
 }
 
 /** Says in one line how a losing version relates to the record that was kept. */
