@@ -48,6 +48,8 @@ export function SelectBox({
         accessibilityLabel={accessibilityLabel}
         aria-valuetext={text}
         disabled={isDisabled}
+        // A locked value must stay readable, so a lock icon replaces the fade of a disabled control.
+        style={isDisabled ? { opacity: 1 } : undefined}
         onPress={onPress}
         className={`min-h-touch flex-1 flex-row items-center gap-2 py-1.5 ${leading ? 'pl-2' : 'pl-4'} ${canClear ? '' : 'pr-3.5'}`}
       >
@@ -67,6 +69,7 @@ export function SelectBox({
           ) : null}
         </View>
         {hasChevron && !canClear && !isDisabled && <Icon name="chevron-down" />}
+        {isDisabled && <Icon name="lock-outline" color="secondary" />}
       </Touchable>
       {canClear && (
         <IconButton

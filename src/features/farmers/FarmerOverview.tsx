@@ -79,7 +79,11 @@ export function FarmerOverview({
         />
       )}
       <View className="flex-row gap-2.5">
-        <ConsultancyFigure farmerId={farmerId} summary={activeConsultancy} />
+        <ConsultancyFigure
+          farmerId={farmerId}
+          isArchived={farmer.archived}
+          summary={activeConsultancy}
+        />
         <OutstandingFigure summary={outstanding} onPress={onShowBills} />
       </View>
       <NotesCard notes={farmer.notes} />

@@ -15,7 +15,7 @@ interface FigureCardProps {
   value: string;
   note?: string;
   noteColor?: 'secondary' | 'primary' | 'danger';
-  onPress: () => void;
+  onPress?: () => void;
   children?: ReactNode;
 }
 
@@ -27,8 +27,11 @@ function FigureCard({
   onPress,
   children,
 }: FigureCardProps): ReactElement {
+  const pressProps = onPress
+    ? { onPress, accessibilityLabel: joinParts([label, value, note]) }
+    : { onPress };
   return (
-    <Card className="flex-1" accessibilityLabel={joinParts([label, value, note])} onPress={onPress}>
+    <Card className="flex-1" {...pressProps}>
       <Text variant="secondary">{label}</Text>
       <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
         {value}
@@ -45,19 +48,26 @@ function FigureCard({
 
 interface ConsultancyFigureProps {
   farmerId: string;
+  isArchived: boolean;
   summary: ConsultancySummary | null;
 }
 
-export function ConsultancyFigure({ farmerId, summary }: ConsultancyFigureProps): ReactElement {
+export function ConsultancyFigure({
+  farmerId,
+  isArchived,
+  summary,
+}: ConsultancyFigureProps): ReactElement {
   const { t } = useTranslation();
   const { formatAllowance } = useConsultancyText();
   const navigation = useNavigation();
   const label = t('consultancies.title');
   if (summary === null) {
+    const value = t('farmers.detail.noConsultancy');
+    if (isArchived) return <FigureCard label={label} value={value} />;
     return (
       <FigureCard
         label={label}
-        value={t('farmers.detail.noConsultancy')}
+        value={value}
         note={t('consultancies.add')}
         noteColor="primary"
         onPress={() => navigation.navigate('ConsultancyForm', { farmerId })}

@@ -188,6 +188,16 @@ test('an archived farmer can be restored', async () => {
   expect(await app.findByRole('button', { name: 'New visit' })).toBeOnTheScreen();
 });
 
+test('an archived farmer is not offered a new consultancy', async () => {
+  const app = await openList({ farmer: [buildFarmer({ name: 'Popat Kale', archived: true })] });
+  await app.press('Archived, 1');
+
+  await app.press(/^Popat Kale/);
+
+  await app.findByRole('button', { name: 'Restore farmer' });
+  expect(app.queryByText('Add consultancy')).toBeNull();
+});
+
 test('sharing gives a consultant the farmer', async () => {
   const app = await openMenu();
 

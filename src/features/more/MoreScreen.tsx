@@ -113,14 +113,14 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
                 onPress={() => navigation.navigate('SyncLog')}
               />
               <MenuRow
-                icon="file-import-outline"
+                icon="tray-arrow-down"
                 title={t('more.import')}
                 onPress={() => setIsImportMenuOpen(true)}
               />
             </>
           )}
           <MenuRow
-            icon="file-export-outline"
+            icon="tray-arrow-up"
             title={t('more.export')}
             onPress={() => navigation.navigate('Export')}
           />

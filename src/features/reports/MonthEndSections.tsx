@@ -22,7 +22,7 @@ interface TotalHeaderProps {
 function TotalHeader({ title, caption, total }: TotalHeaderProps): ReactElement {
   const format = useFormat();
   return (
-    <View className="pt-2">
+    <View className="pt-3">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text role="heading" variant="section">
           {title}
@@ -85,6 +85,13 @@ function DuesCard({ totals }: { totals: AgeBucketTotal[] }): ReactElement {
   const format = useFormat();
   const maxBalance = Math.max(...totals.map((total) => total.balance));
   const hasOverdueBills = totals.some((total) => total.bucket !== 'notDue' && total.billCount > 0);
+  if (totals.every((total) => total.billCount === 0)) {
+    return (
+      <Card>
+        <Text color="secondary">{t('reports.monthEnd.noDues')}</Text>
+      </Card>
+    );
+  }
 
   return (
     <Card className="gap-2.5">

@@ -81,6 +81,15 @@ test('Month end shows the cash that each member collected', async () => {
   expect(await app.findByLabelText('Sneha Joshi, ₹500.00, Cash ₹500.00')).toBeOnTheScreen();
 });
 
+test('Month end says so when no bill has a balance', async () => {
+  const app = await openSignedInApp((await createTestClinic()).admin);
+  await app.pressTab('Reports');
+
+  await app.press(/^Month end/);
+
+  expect(await app.findByText('No bill has a balance.')).toBeOnTheScreen();
+});
+
 test('billing a fee from Month end clears it', async () => {
   const app = await openReports();
   await app.press(/^Month end/);
