@@ -95,6 +95,7 @@ test.each([
   ['Bills', 'SCAN bills USING INDEX billsByIssueDate'],
   ['Bills', 'SCAN missingFarmers'],
   ['Paid bills', 'SEARCH bills USING INDEX billsByStatus'],
+  ['Overdue bills', 'SEARCH bills USING INDEX billsByStatus (status=? AND issueDate>?)'],
   ['Bill search', 'SEARCH bills USING COVERING INDEX billsByFarmer'],
   ['Bill detail', 'SEARCH payments USING INDEX paymentsByBill'],
   ['Collect dues', 'SEARCH bills USING COVERING INDEX billsByStatus'],

@@ -65,6 +65,26 @@ test.each([
   expect(await listNumbers('all', searchText)).toEqual(expectedNumbers);
 });
 
+test('a page of overdue bills holds the latest ones whose farmer is present', async () => {
+  const context = await openLocalContext();
+  const buildOverdueBill = (number: string, issueDate: string, fields = {}) =>
+    buildNumberedBill(number, '2027-03-09', { issueDate, ...fields });
+  await storeRecords(context, {
+    farmer: [ramesh],
+    bill: [
+      buildOverdueBill('B-1', '2027-03-01'),
+      buildOverdueBill('B-2', '2027-03-02'),
+      buildOverdueBill('B-3', '2027-03-02'),
+      buildOverdueBill('B-4', '2027-03-03'),
+      buildOverdueBill('B-5', '2027-03-04', { farmerId: 'a farmer who is no longer shared' }),
+    ],
+  });
+
+  const items = await listBills(context, { filter: 'overdue', searchText: '', today, limit: 2 });
+
+  expect(items.map(({ bill }) => bill.number)).toEqual(['B-4', 'B-3']);
+});
+
 test('the counts follow the search', async () => {
   const counts = await countBillsByFilter(await openContext(), { searchText: 'ramesh', today });
   expect(counts).toEqual({ all: 4, paid: 1, unpaid: 1, overdue: 1, partial: 1 });

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { countWhere } from '@/database/aggregates';
 import { containsText, matchesSearch } from '@/database/conditions';
@@ -55,15 +55,30 @@ function matchesBillSearch(searchText: string): SQL | undefined {
   return or(byNumber, byFarmer);
 }
 
+/** Matches the issue dates that the latest `limit` bills of `condition` span. */
+function isInPageDates(reader: DatabaseReader, condition: SQL | undefined, limit: number): SQL {
+  const pageDates = reader
+    .select({ issueDate: bills.issueDate })
+    .from(bills)
+    .innerJoin(farmers, eq(farmers.id, bills.farmerId))
+    .where(condition)
+    .orderBy(desc(bills.issueDate))
+    .limit(limit);
+  return gte(bills.issueDate, sql`(select min("issueDate") from ${pageDates})`);
+}
+
 export function listBills(
-  context: MemberContext,
+  { database }: MemberContext,
   { filter, searchText, today, limit }: BillSearch & { filter: BillFilter; limit: number },
 ): Promise<BillListItem[]> {
-  return context.database
+  const condition = and(matchesFilter(filter, today), matchesBillSearch(searchText));
+  // Overdue bills have two statuses, so no index orders them. Without a bound each would be read.
+  const dateBound = filter === 'overdue' ? isInPageDates(database, condition, limit) : undefined;
+  return database
     .select({ bill: bills, farmer: { name: farmers.name, plotName: farmers.plotName } })
     .from(bills)
     .innerJoin(farmers, eq(farmers.id, bills.farmerId))
-    .where(and(matchesFilter(filter, today), matchesBillSearch(searchText)))
+    .where(and(condition, dateBound))
     .orderBy(...LATEST_BILLS_FIRST)
     .limit(limit);
 }
