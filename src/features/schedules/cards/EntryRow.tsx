@@ -51,12 +51,12 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
   const content = (
     <View className="flex-1">
       {/* A dose that does not fit beside the name moves below it whole. */}
-      <View className="flex-row flex-wrap gap-x-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text weight={dose ? 'semibold' : 'regular'} className="shrink">
           {title}
         </Text>
         {dose ? (
-          <Text variant="strong" className="ml-auto shrink text-right">
+          <Text variant="strong" className="shrink">
             {dose}
           </Text>
         ) : null}
