@@ -3,6 +3,7 @@ import {
   findHeadline,
   openBillDetail,
   seedBill,
+  submitPayment,
   type BillScenario,
 } from '../../../tests/support/billScreens';
 import { buildPayment } from '../../../tests/support/builders';
@@ -81,6 +82,26 @@ test('a discarded payment leaves no draft', async () => {
   await app.press('Discard');
 
   await waitForStoredDrafts(app, scenario.clinic.consultant, []);
+});
+
+test('the correction of a rejected payment returns after a kill', async () => {
+  const { admin, consultant } = scenario.clinic;
+  const app = await openBillDetail(scenario);
+  app.device.setOnline(false);
+  await submitPayment(app, '1170');
+  await findHeadline(app, 'Paid by Ramesh Patil', '₹1,170.00');
+  const payment = buildPayment({ billId: scenario.bill.id, amount: 500_00 });
+  await seedRecords(admin, { payment: [payment] });
+  app.device.setOnline(true);
+  await findHeadline(app, BALANCE_CAPTION, '₹670.00');
+  await app.press('Actions for the payment of ₹1,170.00');
+  await app.press('Edit payment');
+  await fillPayment(app);
+
+  await killAndContinueDraft(app, consultant, PAYMENT_DRAFT);
+
+  expect(await app.findByRole('heading', { name: 'Edit payment' })).toBeOnTheScreen();
+  expect(await app.findByDisplayValue('UTR 4471')).toBeOnTheScreen();
 });
 
 describe('when the balance has changed since the typing', () => {
