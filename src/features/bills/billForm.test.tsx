@@ -10,6 +10,7 @@ import {
 } from '../../../tests/support/billScreens';
 import { buildConsultancy, buildFarmer, getDateFromToday } from '../../../tests/support/builders';
 import { createTestClinic } from '../../../tests/support/clinic';
+import { waitForStoredDrafts } from '../../../tests/support/drafts';
 import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
 import { waitUntil } from '../../../tests/support/waitUntil';
 
@@ -121,10 +122,10 @@ test('an edit of a partially paid bill changes its balance', async () => {
 });
 
 test('an unsaved bill returns after the app is killed', async () => {
-  const { app } = await openNewBillForm();
+  const { app, consultant } = await openNewBillForm();
   await fillLine(app, FIELD_VISIT);
   await app.press('Done');
-  await app.findByRole('button', { name: /^Edit Field visit/ });
+  await waitForStoredDrafts(app, consultant, [{ values: { lines: [FIELD_VISIT] } }]);
   app.restart();
   await app.pressTab('Bills');
   await app.press('New bill');

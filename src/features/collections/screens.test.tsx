@@ -178,6 +178,6 @@ describe('Collect dues', () => {
     await app.device.clock.advance(10_000);
 
     expect(await app.findByText(/^Last synced/)).toBeOnTheScreen();
-    expect(app.getByRole('button', { name: REMIND_LABEL })).toBeEnabled();
+    expect(await app.findByRole('button', { name: REMIND_LABEL })).toBeEnabled();
   });
 });

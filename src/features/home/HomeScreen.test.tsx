@@ -12,6 +12,7 @@ import {
 } from '../../../tests/support/builders';
 import { createTestClinic, type TestAccount } from '../../../tests/support/clinic';
 import { createTestDevice } from '../../../tests/support/device';
+import { waitForStoredDrafts } from '../../../tests/support/drafts';
 import type { RecordSet } from '../../../tests/support/recordSet';
 import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
 import { waitUntil } from '../../../tests/support/waitUntil';
@@ -36,8 +37,7 @@ async function openHomeWithDraft() {
   const app = await openHome();
   await app.press('New farmer');
   await app.fillField('Name', 'Sunita More');
-  await app.press('Back');
-  await app.findByText('Discard your changes?');
+  await waitForStoredDrafts(app, admin, [{ values: { name: 'Sunita More' } }]);
   app.restart();
   return app;
 }

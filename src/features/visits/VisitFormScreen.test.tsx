@@ -11,6 +11,7 @@ import {
   getDateFromToday,
 } from '../../../tests/support/builders';
 import type { TestAccount } from '../../../tests/support/clinic';
+import { waitForStoredDrafts } from '../../../tests/support/drafts';
 import { fetchServerRecords, seedRecords } from '../../../tests/support/seed';
 import {
   createClinicWithFarmer,
@@ -55,7 +56,7 @@ test('failure case 21: pressing Save twice quickly stores one visit', async () =
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
 
-  await app.findByRole('heading', { name: 'Visit' });
+  await app.findByRole('button', { name: 'Share PDF' });
   await waitUntil(() => expect(app.queryByText('Pending')).not.toBeOnTheScreen());
   expect(await fetchServerRecords(consultant, 'visit')).toHaveLength(1);
 });
@@ -205,7 +206,7 @@ describe('photos', () => {
     const { app, consultant } = await openForm();
     await app.fillField('Observations', 'Thrips on new flush');
     await takePhoto(app);
-    await app.findByTestId('photo-thumbnail');
+    await waitForStoredDrafts(app, consultant, [{ values: { photoKeys: [expect.any(String)] } }]);
 
     app.restart();
     await openNewVisit(app);
