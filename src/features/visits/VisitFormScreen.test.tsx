@@ -206,7 +206,8 @@ describe('photos', () => {
     const { app, consultant } = await openForm();
     await app.fillField('Observations', 'Thrips on new flush');
     await takePhoto(app);
-    await waitForStoredDrafts(app, consultant, [{ values: { photoKeys: [expect.any(String)] } }]);
+    const photos = { addedKeys: [expect.any(String)] };
+    await waitForStoredDrafts(app, consultant, [{ values: { photos } }]);
 
     app.restart();
     await openNewVisit(app);
