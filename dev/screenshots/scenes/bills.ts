@@ -22,6 +22,12 @@ async function fillLine(
   await fill(t('bills.form.rate'), rate);
 }
 
+async function payAsColleague({ connectAs }: SceneContext, bill: { id: string }): Promise<void> {
+  const colleague = await connectAs('consultant');
+  const payload = { billId: bill.id, amount: '200.00', paidOn: getRelativeDate(0), method: 'UPI' };
+  await colleague.pushUpserts([{ entity: 'payment', entityId: randomUUID(), payload }]);
+}
+
 export const scenes = [
   {
     name: 'list',
@@ -116,7 +122,7 @@ export const scenes = [
   {
     name: 'rejected-payment',
     async run(context) {
-      const { signIn, press, capture, setOnline, connectAs, waitForText, t, sample } = context;
+      const { signIn, press, capture, setOnline, waitForText, t, sample } = context;
       const bill = sample.bills.overdue;
       await signIn();
       await setOnline(false);
@@ -125,17 +131,28 @@ export const scenes = [
       await press(t('bills.payment.fullBalance'));
       await press(t('bills.payment.save'));
 
-      const colleague = await connectAs('consultant');
-      const payload = {
-        billId: bill.id,
-        amount: '200.00',
-        paidOn: getRelativeDate(0),
-        method: 'UPI',
-      };
-      await colleague.pushUpserts([{ entity: 'payment', entityId: randomUUID(), payload }]);
+      await payAsColleague(context, bill);
       await setOnline(true);
       await waitForText(t('bills.payment.notCounted'));
       await capture(undefined, { isFullHeight: true });
+    },
+  },
+  {
+    name: 'payment-draft',
+    async run(context) {
+      const { signIn, press, fill, capture, restartApp, waitUntilIdle, t } = context;
+      const bill = context.sample.bills.overdue;
+      await signIn();
+      await openBill(context, bill);
+      await press(t('bills.payment.record'));
+      await fill(t('bills.payment.amount'), '200');
+      await waitUntilIdle();
+      await payAsColleague(context, bill);
+      await restartApp();
+      await press(t('home.drafts.continue', { name: '' }).trim());
+      await capture('restored');
+      await press(t('bills.payment.save'));
+      await capture('balance-changed');
     },
   },
 ] satisfies Scene[];

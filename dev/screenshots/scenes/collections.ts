@@ -50,6 +50,31 @@ export const scenes = [
     },
   },
   {
+    name: 'dues-linked-plots',
+    async run(context) {
+      const { signIn, capture, connectAs, sample } = context;
+      const { dattatray, dattatraySecondPlot } = sample.farmers;
+      const admin = await connectAs('admin');
+      await admin.pushUpserts(
+        [dattatray, dattatraySecondPlot].map(({ id }) => ({
+          entity: 'bill',
+          entityId: randomUUID(),
+          payload: {
+            farmerId: id,
+            issueDate: getRelativeDate(-40),
+            dueDate: getRelativeDate(-25),
+            discountType: 'none',
+            discountValue: '0',
+            lines: [{ id: '1', description: 'Season fee', qty: '1', rate: '1850000.00' }],
+          },
+        })),
+      );
+      await signIn();
+      await openCollectDues(context);
+      await capture();
+    },
+  },
+  {
     name: 'dues-empty',
     async run(context) {
       const { signIn, capture, connectAs, waitForText, t } = context;
