@@ -40,6 +40,21 @@ describe('after a kill', () => {
     ]);
   });
 
+  test('a dose returns with the variant that was chosen inside the sheet', async () => {
+    const app = await openFormWithUnconfirmedLine();
+    await app.press('Product');
+    await app.press(/Sunshield/);
+    await app.press('g');
+    await app.fillField('Dose', '40');
+    await killAndContinueDraft(app, clinic.consultant, { sheet: { values: { dose: '40' } } });
+
+    await app.press('Add to schedule');
+
+    expect((await saveNewVisit(app, clinic)).lines).toMatchObject([
+      { variantId: clinic.variants[1].id, dose: '40', unit: 'g', doseBasis: null },
+    ]);
+  });
+
   test('a line that is never confirmed is not saved', async () => {
     const app = await openFormWithUnconfirmedLine();
     await killAndContinueDraft(app, clinic.consultant, LINE_DRAFT);
