@@ -14,7 +14,7 @@ import { useLocalQuery, usePagedQuery } from '@/store/useLocalQuery';
 import { listPastSchedules, type PastSchedule } from '../historyQueries';
 import { useEntryCountText } from '../useEntryCountText';
 import { ProposalSheet } from './ProposalSheet';
-import { getCopyDefaults } from './queries';
+import { getLastSchedule } from './queries';
 import type { EditedVisit } from './types';
 
 type CopyStep =
@@ -70,14 +70,13 @@ export function CopyVisitChip({ visit }: { visit: EditedVisit }): ReactElement |
   const { t } = useTranslation();
   const format = useFormat();
   const [step, setStep] = useState<CopyStep | null>(null);
-  const { data: defaults } = useLocalQuery(getCopyDefaults, {
+  const { data: lastSchedule } = useLocalQuery(getLastSchedule, {
     farmerId: visit.farmerId,
     excludedVisitId: visit.visitId,
     endDate: visit.visitDate,
   });
-  if (!defaults) return null;
+  if (lastSchedule === undefined) return null;
 
-  const { lastSchedule } = defaults;
   const { crop } = visit;
   const closeSheet = (): void => setStep(null);
   const chooseFarmer = (): void => setStep({ type: 'farmer' });

@@ -30,14 +30,10 @@ export async function getProposalSource(
   };
 }
 
-export interface CopyDefaults {
-  lastSchedule: PastSchedule | null;
-}
-
-export async function getCopyDefaults(
+export async function getLastSchedule(
   context: MemberContext,
   scope: FarmerScope & { endDate: CalendarDate },
-): Promise<CopyDefaults> {
+): Promise<PastSchedule | null> {
   const [lastSchedule = null] = await listPastSchedules(context, { ...scope, limit: 1 });
-  return { lastSchedule };
+  return lastSchedule;
 }
